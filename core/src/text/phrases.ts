@@ -1,0 +1,18 @@
+export function formatCount(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** "1 plot", "1,200 plots". */
+export function countOf(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "A, B and C", or "A, B and 7 more" past `most`. */
+export function listInWords(items: readonly string[], most = 6): string {
+  const shown =
+    items.length > most
+      ? [...items.slice(0, most), `${formatCount(items.length - most)} more`]
+      : items;
+  if (shown.length < 2) return shown.join('');
+  return `${shown.slice(0, -1).join(', ')} and ${shown[shown.length - 1]}`;
+}

@@ -1,0 +1,14 @@
+import Sqlite from 'better-sqlite3';
+import { Database } from '../../src/store/database';
+import { migrate } from '../../src/store/migrations';
+
+/** The phone's real store, on Node's SQLite. */
+export async function openPhoneDatabase(file = ':memory:') {
+  const sqlite = new Sqlite(file);
+  const database = new Database({
+    run: async (sql, params = []) => sqlite.prepare(sql).run(params),
+    all: async (sql, params = []) => sqlite.prepare(sql).all(params) as never,
+  });
+  await migrate(database);
+  return { database, sqlite };
+}
