@@ -1,0 +1,24 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- every workspace that imports this file needs the declaration
+/// <reference path="./humanparser.d.ts" />
+import humanparser from 'humanparser';
+
+const ASIDES = /\([^)]*\)|\[[^\]]*\]|["“][^"“”]*["”]|\sn[ée]e\s[^,]*/gi;
+const KINSHIP = /,?\s(?:son|daughter|dau\.?|child|infant|wife|widow|husband) of\s.*$/i;
+const OPTIONS = {
+  extraSuffixes: ['esq', 'jnr', 'snr', 'dd', 'dds', 'rn', 'obe', 'mbe', '2nd', '3rd'],
+  extraCompound: ['le', 'mc', 'mac', 'dos', 'las', 'los'],
+  // More often a middle name or a surname than a particle or a degree.
+  ignoreCompound: ['ben', 'al', 'pietro', 'vere'],
+  ignoreSuffix: ['ma', 'pe', 'apr'],
+};
+
+/** The name to file someone under. A single word, such as "Unknown", is its own surname. */
+export function surnameOf(fullName: string): string {
+  const name =
+    fullName.replace(ASIDES, ' ').replace(/\s*,/g, ', ').replace(/\s+/g, ' ').trim() ||
+    fullName.trim();
+  // "Mary Dale, wife of John" is a Dale, and so is "Infant son of John Dale".
+  const own = name.replace(KINSHIP, '');
+  const parts = humanparser.parseName(own.includes(' ') ? own : name, OPTIONS);
+  return parts.lastName || parts.firstName || name;
+}
