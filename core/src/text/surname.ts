@@ -1,5 +1,3 @@
-// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- every workspace that imports this file needs the declaration
-/// <reference path="./humanparser.d.ts" />
 import humanparser from 'humanparser';
 
 const ASIDES = /\([^)]*\)|\[[^\]]*\]|["“][^"“”]*["”]|\sn[ée]e\s[^,]*/gi;
