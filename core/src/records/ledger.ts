@@ -19,6 +19,12 @@ class Index<T extends { id: string }> {
     bucket.set(after.id, after);
   }
 
+  keysWithSeveral(): string[] {
+    const keys: string[] = [];
+    this.buckets.forEach((bucket, key) => bucket.size > 1 && keys.push(key));
+    return keys;
+  }
+
   find(key: string): T[] {
     const bucket = this.buckets.get(key);
     return bucket ? Array.from(bucket.values()) : [];
@@ -122,6 +128,11 @@ export class Ledger {
 
   burialsInCell(cellId: string): Burial[] {
     return this.contents.burialsByCell.find(cellId);
+  }
+
+  /** The ids of cells that hold more than one burial. */
+  sharedGraves(): string[] {
+    return this.contents.burialsByCell.keysWithSeveral();
   }
 
   burialsInSection(sectionId: string): Burial[] {

@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { CemeteryGate } from '@/components/shell/CemeteryGate';
+import { STACK_OPTIONS } from '@/constants/navigation';
+
+/** A screen opened from a link has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function CemeteryLayout(): ReactElement {
+  return (
+    <CemeteryGate>
+      <Stack screenOptions={STACK_OPTIONS} />
+    </CemeteryGate>
+  );
+}

@@ -1,0 +1,29 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StartUpGate } from '@/components/shell/StartUpGate';
+import { DialogHost } from '@/components/ui/DialogHost';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { STACK_OPTIONS } from '@/constants/navigation';
+import { queryClient } from '@/lib/queryClient';
+import '../global.css';
+
+void preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <QueryClientProvider client={queryClient}>
+        <StatusBar style="dark" />
+        <StartUpGate>
+          <Stack screenOptions={STACK_OPTIONS} />
+        </StartUpGate>
+        <ToastHost />
+        <DialogHost />
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactElement } from 'react';
+import { COLORS, type ColorName } from '@/constants/theme';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+/** Decoration: whatever holds it carries the label. */
+export function Icon({
+  name,
+  size = 24,
+  color = 'bark',
+}: {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}): ReactElement {
+  return <Ionicons name={name} size={size} color={COLORS[color]} aria-hidden />;
+}

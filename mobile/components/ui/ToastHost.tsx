@@ -1,0 +1,57 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSignal } from '@/hooks/useSignal';
+import { currentToast } from '@/lib/toasts';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const SHOWN_MS = 5_000;
+const SHOWN_WITH_ACTION_MS = 15_000;
+
+function dismiss(): void {
+  currentToast.set(null);
+}
+
+/** Lies over the header's title, the one place where it hides no control. */
+export function ToastHost(): ReactElement {
+  const toast = useSignal(currentToast);
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(dismiss, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View
+      role="status"
+      className="absolute left-14 right-2 items-center"
+      style={{ top: top + 6, pointerEvents: 'box-none' }}
+    >
+      {toast && (
+        <View className="w-full max-w-lg flex-row items-center rounded-2xl bg-bark pl-3">
+          <Text variant="small" tone="card" className="flex-1" numberOfLines={2}>
+            {toast.message}
+          </Text>
+          {toast.action && (
+            <Touchable
+              className="justify-center px-2"
+              onPress={() => {
+                dismiss();
+                toast.action?.run();
+              }}
+            >
+              <Text variant="label" tone="card" className="underline">
+                {toast.action.label}
+              </Text>
+            </Touchable>
+          )}
+          <IconButton icon="close" label="Dismiss" color="card" onPress={dismiss} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import type { Signal } from '@/lib/signal';
+
+export function useSignal<T>(signal: Signal<T>): T {
+  return useSyncExternalStore(signal.subscribe, signal.get);
+}

@@ -1,0 +1,2 @@
+import './services/randomIds';
+import 'expo-router/entry';

@@ -1,0 +1,109 @@
+/** Decides when to sync: after a save, on reconnecting, on returning to the app, and at intervals. */
+import { ApiProblem } from '@cemetery/core/sync/apiProblem';
+import { SyncEngine, type SyncOutcome } from '@cemetery/core/sync/engine';
+import type { Replica } from '@cemetery/core/sync/replica';
+import { httpTransport, type Transport } from '@cemetery/core/sync/transport';
+import { api } from '@/lib/api';
+import { messageOf, tell } from '@/lib/dialogs';
+import { accountOf, currentSession } from '@/lib/session';
+import { Signal } from '@/lib/signal';
+import { watchConnection, watchReturnToApp } from '@/services/connectivity';
+import { CemeteryRepository, currentCemetery, type OpenCemetery } from './cemeteryRepository';
+
+const INTERVAL_MS = 15_000;
+const FIRST_RETRY_MS = 2_000;
+const LONGEST_RETRY_MS = 60_000;
+/** A server that takes longer than this is as good as out of reach. */
+const SLOW_MS = 5_000;
+const OFFLINE: SyncOutcome = { state: 'offline', message: new ApiProblem(null).message };
+
+/** How the cemetery on screen last fared; null before its first round has ended. */
+export const syncOutcome = new Signal<SyncOutcome | null>(null);
+
+const engines = new WeakMap<Replica, SyncEngine>();
+let failures = 0;
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+/** Refuses to speak for a copy once its account has signed out, even in the middle of a round. */
+function transportFor({ copy }: Replica): Transport {
+  const connect = (): Transport => {
+    const session = currentSession.get();
+    if (!session || accountOf(session) !== copy.account)
+      throw new ApiProblem(401, 'signed-out', 'Sign in again.');
+    return httpTransport(api());
+  };
+  return {
+    push: async (request) => connect().push(request),
+    pull: async (request) => connect().pull(request),
+  };
+}
+
+async function syncCemetery(cemetery: OpenCemetery): Promise<SyncOutcome> {
+  const { replica } = cemetery;
+  const engine = engines.get(replica) ?? new SyncEngine(replica, transportFor(replica));
+  engines.set(replica, engine);
+  const outcome = await engine.sync().catch((error: unknown): SyncOutcome => ({
+    state: 'refused',
+    message: `This device could not store the latest records. Free some space on it. (${messageOf(error)})`,
+  }));
+  // Rounds that waited together share one outcome, and only the first of them has a copy to wipe.
+  if (outcome.state === 'revoked' && engines.delete(replica)) {
+    await CemeteryRepository.wipe(replica.copy.id);
+    void tell(`${replica.copy.name} has been removed from this device`, outcome.message);
+  }
+  return outcome;
+}
+
+async function syncShown(cemetery: OpenCemetery): Promise<SyncOutcome> {
+  const report = (outcome: SyncOutcome): void => {
+    if (currentCemetery.get() === cemetery) syncOutcome.set(outcome);
+  };
+  const slow = cemetery.replica.copy.ready ? setTimeout(() => report(OFFLINE), SLOW_MS) : undefined;
+  const outcome = await syncCemetery(cemetery).finally(() => clearTimeout(slow));
+  report(outcome);
+  return outcome;
+}
+
+/** Other cemeteries are synced only when they have changes to send, or `all` is set. */
+async function syncOthers(all: boolean): Promise<void> {
+  for (const copy of await CemeteryRepository.list()) {
+    const shown = copy.id === currentCemetery.get()?.replica.copy.id;
+    if (!shown && (copy.waiting > 0 || (all && copy.ready)))
+      await syncCemetery(await CemeteryRepository.open(copy));
+  }
+}
+
+async function syncNow({ all = false } = {}): Promise<SyncOutcome> {
+  clearTimeout(timer);
+  if (!currentSession.get()) return { state: 'signed-out', message: 'Sign in first.' };
+  const shown = currentCemetery.get();
+  const outcome: SyncOutcome =
+    shown && !shown.replica.isSample ? await syncShown(shown) : { state: 'synced' };
+  failures = outcome.state === 'synced' ? 0 : failures + 1;
+  clearTimeout(timer);
+  const delay =
+    failures === 0 ? INTERVAL_MS : Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
+  timer = setTimeout(() => void syncNow(), delay);
+  if (outcome.state !== 'offline') await syncOthers(all);
+  return outcome;
+}
+
+export const SyncRepository = {
+  syncNow,
+
+  /** Call once the store is open. Gives the function that stops it. */
+  start(): () => void {
+    const sync = (): void => void syncNow();
+    const stops = [
+      watchConnection((connected) => (connected ? sync() : syncOutcome.set(OFFLINE))),
+      watchReturnToApp(sync),
+      currentCemetery.subscribe(() => {
+        syncOutcome.set(null);
+        sync();
+      }),
+      () => clearTimeout(timer),
+    ];
+    void syncNow({ all: true });
+    return () => stops.forEach((stop) => stop());
+  },
+};

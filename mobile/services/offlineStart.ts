@@ -1,0 +1,2 @@
+/** An installed app starts with no signal as it is. */
+export function prepareOfflineStart(): void {}
