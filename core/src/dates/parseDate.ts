@@ -25,6 +25,8 @@ const NO_DATE = /^(?:unk(?:nown)?|not known|none|n[/.]?[ad]|(?:yyyy|mm|dd|[\s?0/
 const ABOUT_BEFORE = /^(?:~|(?:about|around|circa|approx|abt|est|ca|c)(?![a-z])\.?)\s*/;
 const ABOUT_AFTER = /(\d{4}.*?|\s)\s*(?:\(\?\)|\?|\(?(?:approx|about|circa|est)\.?\)?)$/;
 const TIME = /(?:,? |t)\d\d?:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]m)? ?(?:z|utc|[+-]\d\d:?\d\d)?$/;
+/** A spreadsheet that takes a year for a quantity writes "1,912" or "1912.00". */
+const YEAR_AS_NUMBER = /^([12])[,.'’ ]?(\d{3})(?:[.,]0+)?$/;
 const WEEKDAY = /^(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b/;
 const FILLER = /(\d)(?:st|nd|rd|th)\b|\b(?:of|the)\b/g;
 const PIECES = /\d+|[a-z]+|[?_]+|[^\s/\\.,'’–—-]/g;
@@ -60,7 +62,8 @@ function tidy(text: string): string {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\s+/g, ' ')
-    .replace(TIME, '');
+    .replace(TIME, '')
+    .replace(YEAR_AS_NUMBER, '$1$2');
 }
 
 function piecesOf(text: string): string[] {
