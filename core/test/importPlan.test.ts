@@ -3,6 +3,7 @@ import { burialsCsv } from '../src/export/burialsCsv';
 import { cellLabel } from '../src/grid/labels';
 import { plotAt } from '../src/grid/plots';
 import { newId } from '../src/ids';
+import { combine } from '../src/import/combine';
 import { planFault } from '../src/import/settings';
 import { undoOf } from '../src/ops/undo';
 import { generateCemetery, SAMPLE_SHAPE } from '../src/sample/generate';
@@ -165,10 +166,22 @@ describe('duplicates', () => {
   });
 });
 
-test('an import is undone whole', () => {
+test('an import is undone whole, with what was added from its summary', () => {
   const { ledger, at } = cemeteryWithSection();
-  const file = placed('A B,,North,8,1', 'C D,,North,1,1', 'E F,,North,1,1', 'Reserved,,East,1,1');
-  apply(ledger, undoOf(importFile(file, { ledger }).saved));
+  const file = placed(
+    'A B,,North,8,1',
+    'C D,,North,1,1',
+    'E F,,North,1,1',
+    'Reserved,,East,1,1',
+    ',,East,4,4',
+    ',,North,9,1',
+  );
+  const { saved, doubtful } = importFile(file, { ledger });
+  const later = [
+    apply(ledger, doubtful().draft),
+    importFile(placed('G H,,North,1,1'), { ledger }).saved,
+  ];
+  apply(ledger, undoOf(combine([saved, ...later])));
   expect(ledger.allLive('burial')).toEqual([]);
   expect(ledger.sections).toMatchObject([{ name: 'North', rows: 5 }]);
   expect(plotAt(ledger, at(1, 1))).toMatchObject({ status: 'available', capacity: 'single' });

@@ -179,7 +179,10 @@ export interface DoubtfulPlots {
 }
 
 /** Plots that the rows name but that still look free. Ask once the import has been saved. */
-export function doubtfulPlots(ledger: Ledger, rows: readonly ImportRow[]): DoubtfulPlots {
+export function doubtfulPlots(ledger: Ledger, planned: readonly PlannedRow[]): DoubtfulPlots {
+  const rows = planned
+    .filter(({ outcome, cellIds }) => outcome !== 'added' || cellIds.length > 1)
+    .map(({ row }) => row);
   const grounds = new Grounds(ledger, rows);
   const reservations = new Reservations(ledger);
   const plots = new Map<string, DoubtfulPlots['plots'][number]>();

@@ -31,6 +31,6 @@ export function importFile(file, { ledger = emptyCemetery(), anyway = [], ...cho
     dates: burials.map(({ birth, death, burialDate }) =>
       [birth, death, burialDate].map((date) => (date ? encodeDate(date) : '')).join('|'),
     ),
-    doubtful: () => doubtfulPlots(ledger, rows),
+    doubtful: () => doubtfulPlots(ledger, plan.rows),
   };
 }
