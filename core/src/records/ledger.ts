@@ -94,6 +94,10 @@ export class Ledger {
     return Array.from(this.contents.tables[entity].values());
   }
 
+  count(entity: Entity): number {
+    return this.contents.tables[entity].size;
+  }
+
   allLive<E extends Entity>(entity: E): RecordOf<E>[] {
     return this.allStored(entity).filter((record) => !isDeleted(record));
   }

@@ -1,0 +1,26 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { OperatorError, type Settings } from '../settings';
+import { connectPostgres, connectSqlite } from './connect';
+import { migrate } from './migrate';
+import type { Db } from './tables';
+
+export const DATABASE_FILE = 'records.sqlite';
+
+export async function openDatabase({ dataDir, databaseUrl }: Settings): Promise<Db> {
+  const file = join(dataDir, DATABASE_FILE);
+  let place = `The folder ${dataDir} (DATA_DIR)`;
+  let db: Db | undefined;
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    place = databaseUrl ? 'The database at DATABASE_URL' : `The database ${file}`;
+    db = databaseUrl ? connectPostgres(databaseUrl) : connectSqlite(file);
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    if (error instanceof OperatorError) throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(`${place} can’t be opened: ${message || code}`);
+  }
+}

@@ -1,0 +1,16 @@
+import { PasswordGuard } from './accounts/passwords';
+import type { Db } from './database/tables';
+import { Cemeteries } from './records/cemeteries';
+import type { Settings } from './settings';
+
+/** What the routes of one running server share. */
+export interface Services {
+  settings: Settings;
+  db: Db;
+  cemeteries: Cemeteries;
+  passwords: PasswordGuard;
+}
+
+export function createServices(settings: Settings, db: Db): Services {
+  return { settings, db, cemeteries: new Cemeteries(db), passwords: new PasswordGuard(settings) };
+}
