@@ -1,4 +1,5 @@
 import { ApiClient } from '@cemetery/core/sync/apiClient';
+import { ApiProblem } from '@cemetery/core/sync/apiProblem';
 import { accountOf, currentSession, storeSession, type Session } from './session';
 
 /** For the requests that come before signing in. */
@@ -31,4 +32,12 @@ export function api(): ApiClient {
   };
   client = { key, api: new ApiClient({ baseURL: session.serverAddress }, { read, write }) };
   return client.api;
+}
+
+/** Refuses to speak for a copy once its account has signed out, even in the middle of a sync. */
+export function apiFor(account: string): ApiClient {
+  const session = currentSession.get();
+  if (!session || accountOf(session) !== account)
+    throw new ApiProblem(401, 'signed-out', 'Sign in again.');
+  return api();
 }

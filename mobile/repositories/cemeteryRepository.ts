@@ -15,6 +15,7 @@ import { api } from '@/lib/api';
 import { accountOf, currentSession } from '@/lib/session';
 import { Signal } from '@/lib/signal';
 import { database, deviceMemos } from '@/services/database';
+import { PhotoFolder } from '@/services/photoFolder';
 
 const SAMPLE_SEED = 1887;
 
@@ -116,6 +117,7 @@ export const CemeteryRepository = {
 
   async wipe(copyId: number): Promise<void> {
     if (currentCemetery.get()?.replica.copy.id === copyId) currentCemetery.set(null);
+    await new PhotoFolder(copyId).wipe();
     await wipeCopy(database, copyId);
     opened.delete(copyId);
   },

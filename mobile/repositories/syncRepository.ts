@@ -3,12 +3,13 @@ import { ApiProblem } from '@cemetery/core/sync/apiProblem';
 import { SyncEngine, type SyncOutcome } from '@cemetery/core/sync/engine';
 import type { Replica } from '@cemetery/core/sync/replica';
 import { httpTransport, type Transport } from '@cemetery/core/sync/transport';
-import { api } from '@/lib/api';
+import { apiFor } from '@/lib/api';
 import { messageOf, tell } from '@/lib/dialogs';
-import { accountOf, currentSession } from '@/lib/session';
+import { currentSession } from '@/lib/session';
 import { Signal } from '@/lib/signal';
 import { watchConnection, watchReturnToApp } from '@/services/connectivity';
 import { CemeteryRepository, currentCemetery, type OpenCemetery } from './cemeteryRepository';
+import { PhotoRepository } from './photoRepository';
 
 const INTERVAL_MS = 15_000;
 const FIRST_RETRY_MS = 2_000;
@@ -24,14 +25,8 @@ const engines = new WeakMap<Replica, SyncEngine>();
 let failures = 0;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-/** Refuses to speak for a copy once its account has signed out, even in the middle of a round. */
 function transportFor({ copy }: Replica): Transport {
-  const connect = (): Transport => {
-    const session = currentSession.get();
-    if (!session || accountOf(session) !== copy.account)
-      throw new ApiProblem(401, 'signed-out', 'Sign in again.');
-    return httpTransport(api());
-  };
+  const connect = (): Transport => httpTransport(apiFor(copy.account));
   return {
     push: async (request) => connect().push(request),
     pull: async (request) => connect().pull(request),
@@ -46,6 +41,12 @@ async function syncCemetery(cemetery: OpenCemetery): Promise<SyncOutcome> {
     state: 'refused',
     message: `This device could not store the latest records. Free some space on it. (${messageOf(error)})`,
   }));
+  if (outcome.state === 'synced') {
+    // Photos follow the records without holding them up. Another round fetches their keys.
+    void PhotoRepository.uploadWaiting(cemetery).then(async (anySent) => {
+      if (anySent) await syncCemetery(cemetery);
+    });
+  }
   // Rounds that waited together share one outcome, and only the first of them has a copy to wipe.
   if (outcome.state === 'revoked' && engines.delete(replica)) {
     await CemeteryRepository.wipe(replica.copy.id);
