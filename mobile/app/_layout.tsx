@@ -11,6 +11,8 @@ import { STACK_OPTIONS } from '@/constants/navigation';
 import { queryClient } from '@/lib/queryClient';
 import '../global.css';
 
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
 void preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement {
