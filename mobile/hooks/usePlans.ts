@@ -4,7 +4,7 @@ import { TIER_NAMES } from '@cemetery/core/rules/access';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { confirm, messageOf, tell } from '@/lib/dialogs';
 import { showToast } from '@/lib/toasts';
-import { localBilling, type PlanId } from '@/services/billing';
+import { localBilling, tierOfPlans, type PlanId } from '@/services/billing';
 import { deviceMemos } from '@/services/database';
 import { useCemetery } from './useLedger';
 import { useSave } from './useSave';
@@ -35,16 +35,16 @@ export function usePlanAction(): UseMutationResult<void, Error, PlanAction> {
   const save = useSave();
   const billing = localBilling(deviceMemos, replica.copy.account, approve);
 
+  /** A purchase or a restore only ever adds to what the cemetery has. */
+  function grant(tier: Tier, plans: PlanId[]): Partial<FieldsOf<'cemetery'>> {
+    const lifetime = plans.includes('solo_lifetime') && { lifetimeSolo: true };
+    return { tier: higher(replica.ledger.cemetery.tier, tier), ...lifetime };
+  }
+
   async function decide(action: PlanAction): Promise<Partial<FieldsOf<'cemetery'>> | null> {
-    const { tier, lifetimeSolo } = replica.ledger.cemetery;
     if (action === 'restore') {
       const plans = await billing.restore();
-      if (plans.length > 0) {
-        return {
-          tier: higher(tier, await billing.getTier()),
-          lifetimeSolo: lifetimeSolo || plans.includes('solo_lifetime'),
-        };
-      }
+      if (plans.length > 0) return grant(await billing.getTier(), plans);
       await tell(
         'Nothing to restore',
         'No plan was bought on this device. The cemetery keeps its plan.',
@@ -52,12 +52,10 @@ export function usePlanAction(): UseMutationResult<void, Error, PlanAction> {
       return null;
     }
     if ('buy' in action) {
-      if (!(await billing.purchase(action.buy))) return null;
-      return {
-        tier: higher(tier, action.buy === 'pro' ? 'pro' : 'solo'),
-        lifetimeSolo: lifetimeSolo || action.buy === 'solo_lifetime',
-      };
+      const plans = [action.buy];
+      return (await billing.purchase(action.buy)) ? grant(tierOfPlans(plans), plans) : null;
     }
+    const { tier, lifetimeSolo } = replica.ledger.cemetery;
     const next = higher(action.stepDown, lifetimeSolo ? 'solo' : 'standard');
     const losses = [
       tier === 'pro' && 'Volunteers will only be able to read, and the public page will go off.',
