@@ -13,6 +13,8 @@ export const LIMITS = {
   importRows: 10_000,
   importBytes: 20 * MEGABYTE,
   photoBytes: 15 * MEGABYTE,
+  /** The long side of a photo as it is kept. */
+  photoSide: 2048,
   photoPixels: 60_000_000,
   requestBytes: 5 * MEGABYTE,
   standardSections: 1,

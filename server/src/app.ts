@@ -1,3 +1,4 @@
+import { getAppSettings } from '@cemetery/core/api/appSettings';
 import { endpoint } from '@cemetery/core/api/endpoint';
 import { LIMITS } from '@cemetery/core/limits';
 import compress from '@fastify/compress';
@@ -6,7 +7,12 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { version } from '../package.json';
+import { accountRoutes } from './accounts/accountRoutes';
 import { signInRoutes } from './accounts/signInRoutes';
+import { historyRoutes } from './history/routes';
+import { photoRoutes } from './photos/routes';
+import { cemeteryRoutes } from './records/routes';
+import { teamRoutes } from './team/routes';
 import { LOGGER } from './http/logging';
 import { sendProblem } from './http/problem';
 import { MINUTE_MS } from './http/rateLimits';
@@ -58,6 +64,12 @@ export async function buildApp(services: Services, webRoot?: string): Promise<Fa
 
   const routes = new Routes(app, db);
   routes.open(health, async () => ({ status: 'ok' as const }));
+  routes.open(getAppSettings, async () => ({ sentryDsn: settings.sentryDsn ?? null }));
+  accountRoutes(routes, services);
+  cemeteryRoutes(routes, services);
+  teamRoutes(routes, services);
+  historyRoutes(routes, services);
+  await photoRoutes(routes, services);
   signInRoutes(routes, services);
   syncRoutes(routes, services);
   await serveWebApp(app, webRoot);

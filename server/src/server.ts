@@ -1,9 +1,10 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
+import { scheduleBackups } from './backups/daily';
 import { openDatabase } from './database/open';
 import { createServices, type Services } from './services';
-import { OperatorError, type Settings } from './settings';
+import { OperatorError, originOf, type Settings } from './settings';
 
 /** How long requests that are under way get to finish when the server stops. */
 const GRACE_MS = 8_000;
@@ -13,10 +14,6 @@ export interface RunningServer {
   app: FastifyInstance;
   services: Services;
   close(): Promise<void>;
-}
-
-export function originOf(host: string, port: number): string {
-  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 }
 
 function listenError({ code }: NodeJS.ErrnoException, { host, port }: Settings): OperatorError {
@@ -41,12 +38,15 @@ export async function startServer(settings: Settings, webRoot?: string): Promise
     throw listenError(error as NodeJS.ErrnoException, settings);
   }
 
+  const stopBackups = scheduleBackups(settings, db);
   async function close(): Promise<void> {
     const impatience = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
     await app.close();
     clearTimeout(impatience);
+    await stopBackups();
     await db.destroy();
   }
   const { port } = app.server.address() as AddressInfo;
-  return { url: originOf(settings.host, port), app, services, close };
+  services.mailer.origin = originOf({ ...settings, port });
+  return { url: originOf({ host: settings.host, port }), app, services, close };
 }

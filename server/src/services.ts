@@ -1,5 +1,7 @@
 import { PasswordGuard } from './accounts/passwords';
 import type { Db } from './database/tables';
+import { Mailer } from './mail/mailer';
+import { PhotoStore } from './photos/photoStore';
 import { Cemeteries } from './records/cemeteries';
 import type { Settings } from './settings';
 
@@ -9,8 +11,17 @@ export interface Services {
   db: Db;
   cemeteries: Cemeteries;
   passwords: PasswordGuard;
+  photos: PhotoStore;
+  mailer: Mailer;
 }
 
 export function createServices(settings: Settings, db: Db): Services {
-  return { settings, db, cemeteries: new Cemeteries(db), passwords: new PasswordGuard(settings) };
+  return {
+    settings,
+    db,
+    cemeteries: new Cemeteries(db),
+    passwords: new PasswordGuard(settings),
+    photos: new PhotoStore(settings.dataDir),
+    mailer: new Mailer(settings),
+  };
 }

@@ -42,6 +42,7 @@ const environmentSchema = z.object({
     Number.MAX_SAFE_INTEGER,
     'must be a number above 0',
   ).default(1),
+  SENTRY_DSN: urlSetting(/^https?$/, 'https://key@sentry.example.org/1'),
   BACKUP_DIR: z.string().optional(),
   BACKUP_KEEP: numberSetting(/^\d+$/, 10_000, 'must be a whole number from 0 to 10000').default(14),
 });
@@ -57,6 +58,7 @@ export interface Settings {
   mailFrom?: string;
   trustProxy?: string[];
   rateLimitFactor: number;
+  sentryDsn?: string;
   backupDir: string;
   backupKeep: number;
 }
@@ -79,7 +81,17 @@ export function readSettings(environment: Record<string, string | undefined>): S
     mailFrom: data.MAIL_FROM,
     trustProxy: data.TRUST_PROXY,
     rateLimitFactor: data.RATE_LIMIT_FACTOR,
+    sentryDsn: data.SENTRY_DSN,
     backupDir: resolve(data.BACKUP_DIR ?? resolve(data.DATA_DIR, 'backups')),
     backupKeep: data.BACKUP_KEEP,
   };
+}
+
+/** PUBLIC_URL where that is set, and else the address that the server listens on. */
+export function originOf({
+  publicUrl,
+  host,
+  port,
+}: Pick<Settings, 'publicUrl' | 'host' | 'port'>): string {
+  return publicUrl ?? `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 }

@@ -1,4 +1,4 @@
-import { listCemeteries, login, logout, refresh, register } from '@cemetery/core/api/accounts';
+import { login, logout, refresh, register } from '@cemetery/core/api/accounts';
 import { DONE } from '@cemetery/core/api/endpoint';
 import { normalizeIP } from '@fastify/rate-limit';
 import { Problem } from '../http/problem';
@@ -48,14 +48,4 @@ export function signInRoutes(routes: Routes, { db, settings, passwords }: Servic
     await endSession(db, body?.refreshToken ?? bearerToken(request.headers.authorization));
     return DONE;
   });
-
-  routes.signedIn(listCemeteries, async (_query, { userId }) => ({
-    cemeteries: await db
-      .selectFrom('members')
-      .innerJoin('cemeteryDetails', 'cemeteryDetails.cemeteryId', 'members.cemeteryId')
-      .select(['members.cemeteryId as id', 'name', 'town', 'role'])
-      .where('userId', '=', userId)
-      .orderBy('name')
-      .execute(),
-  }));
 }

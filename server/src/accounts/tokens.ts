@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { Problem } from '../http/problem';
 
 export function newToken(): string {
   return randomBytes(32).toString('base64url');
@@ -12,4 +13,8 @@ export function sha256(content: string | Buffer): string {
 /** A time as the database holds it. */
 export function timeFromNow(ms = 0): string {
   return new Date(Date.now() + ms).toISOString();
+}
+
+export function linkExpired(advice: string): Problem {
+  return new Problem(410, 'link-expired', `This link has expired or has been used. ${advice}`);
 }

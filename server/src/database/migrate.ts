@@ -22,7 +22,7 @@ export function migrate(db: Db): Promise<void> {
       );
     }
     for (const [index, { up }] of [...MIGRATIONS.entries()].slice(applied)) {
-      await up(trx as Kysely<unknown>);
+      await up(trx as unknown as Kysely<unknown>);
       await sql`insert into migrations values (${index + 1})`.execute(trx);
     }
   });

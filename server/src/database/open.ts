@@ -7,7 +7,9 @@ import type { Db } from './tables';
 
 export const DATABASE_FILE = 'records.sqlite';
 
-export async function openDatabase({ dataDir, databaseUrl }: Settings): Promise<Db> {
+type Place = Pick<Settings, 'dataDir' | 'databaseUrl'>;
+
+export async function openDatabase({ dataDir, databaseUrl }: Place): Promise<Db> {
   const file = join(dataDir, DATABASE_FILE);
   let place = `The folder ${dataDir} (DATA_DIR)`;
   let db: Db | undefined;
@@ -23,4 +25,9 @@ export async function openDatabase({ dataDir, databaseUrl }: Settings): Promise<
     const { message, code } = error as NodeJS.ErrnoException;
     throw new OperatorError(`${place} can’t be opened: ${message || code}`);
   }
+}
+
+export async function usingDatabase<T>(place: Place, work: (db: Db) => Promise<T>): Promise<T> {
+  const db = await openDatabase(place);
+  return work(db).finally(() => db.destroy());
 }

@@ -46,3 +46,23 @@ export async function holdLoadedPhotos(
     );
   }
 }
+
+/** The pictures that nobody would hold without this cemetery. */
+export async function heldByNoOther(db: Db, cemeteryId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('heldPhotos')
+    .select('storageKey')
+    .where('cemeteryId', '=', cemeteryId)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('heldPhotos as other')
+            .select('other.storageKey')
+            .whereRef('other.storageKey', '=', 'heldPhotos.storageKey')
+            .where('other.cemeteryId', '!=', cemeteryId),
+        ),
+      ),
+    )
+    .execute();
+  return rows.map(({ storageKey }) => storageKey);
+}

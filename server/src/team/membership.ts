@@ -1,6 +1,6 @@
 import type { Role } from '@cemetery/core/records/types';
 import { accessRefusal, type Ability } from '@cemetery/core/rules/access';
-import { PROBLEM_CODES } from '@cemetery/core/sync/protocol';
+import { PROBLEM_CODES, type CemeterySummary } from '@cemetery/core/sync/protocol';
 import type { Db, Tables } from '../database/tables';
 import { Problem } from '../http/problem';
 
@@ -23,6 +23,16 @@ export function findMember(
     .selectAll()
     .where((eb) => eb.and({ userId, cemeteryId }))
     .executeTakeFirst();
+}
+
+export function cemeteriesOf(db: Db, userId: string): Promise<CemeterySummary[]> {
+  return db
+    .selectFrom('members')
+    .innerJoin('cemeteryDetails', 'cemeteryDetails.cemeteryId', 'members.cemeteryId')
+    .select(['members.cemeteryId as id', 'name', 'town', 'role'])
+    .where('userId', '=', userId)
+    .orderBy('name')
+    .execute();
 }
 
 export async function refuseFormerMember(
@@ -50,7 +60,7 @@ export async function requireMember(
     throw new Problem(
       403,
       'awaiting-confirmation',
-      'The server was restored from a backup. Ask the keeper to confirm you under Volunteers; your changes are kept until then.',
+      'The server was restored from a backup. Ask the keeper to confirm you under Team; your changes are kept until then.',
     );
   }
   await refuseFormerMember(db, userId, cemeteryId);
