@@ -19,7 +19,7 @@ export function usePickSheet(): UseMutationResult<PickedSheet | null, Error, voi
 }
 
 /** Lets the screen say that it is working before the work holds up the thread. */
-function afterPaint(): Promise<void> {
+export function afterPaint(): Promise<void> {
   return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 }
 

@@ -150,7 +150,7 @@ function salvage(text: string, order: NumericOrder): DateReading {
 
 /** `order` settles "3/4/1912". A date that can be read only one way is read that way. */
 export function parseDate(text: string, order: NumericOrder, century?: CenturyRule): DateReading {
-  const whole = tidy(text);
+  const whole = text && tidy(text);
   if (NO_DATE.test(whole)) return { date: null, problem: null };
   const opened = whole.replace(ABOUT_BEFORE, '');
   // In "1912-03-??" the mark stands for the day; in "1912?" it doubts the whole date.

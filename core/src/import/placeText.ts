@@ -56,7 +56,7 @@ function plotsNamed(text: string): Place['plots'] | null {
   if (!first || MANGLED.test(text)) return null;
   let last = Number(first);
   const plots: Place['plots'] = [last];
-  let rest = text.slice(first.length, LIMITS.shortText);
+  let rest = text.slice(first.length);
   for (let more = FURTHER_PLOT.exec(rest); more; more = FURTHER_PLOT.exec(rest)) {
     const [matched, link = '', digits] = more;
     const next = Number(digits);
@@ -71,10 +71,11 @@ function plotsNamed(text: string): Place['plots'] | null {
 
 /** Null unless the text gives a section, one row and a plot number. */
 export function readPlace(text: PlaceText, sectionAsWritten = false): Place | null {
+  if (Object.values(text).some((part) => part.length > LIMITS.shortText)) return null;
   const section = sectionAsWritten
     ? text.section
     : text.section.replace(/ ?\?$/, '').replace(NOTHING, '');
-  if (!section || section.length > LIMITS.shortText) return null;
+  if (!section) return null;
   const rowText = text.row.replace(ROW_LABEL, '');
   const isLetters = /^[a-z]{1,3}$/i.test(rowText);
   const row = isLetters ? numberOfLetters(rowText) : wholeNumber(rowText);

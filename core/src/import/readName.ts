@@ -16,11 +16,11 @@ const STAND_IN =
   /\b(?:infants?|baby|babies|unknown|unnamed|unidentified|unmarked|stillborn|child|twins?|no name)\b/;
 
 /** "Hill Jr., Ernest" becomes "Ernest Hill Jr."; any other name stays as it is written. */
-export function inSpokenOrder(name: string): string {
+export function inSpokenOrder(name: string, surname?: string): string {
   if (!name.includes(',')) return name;
   const suffix = SUFFIX.exec(name);
   const [family = '', ...given] = name.replace(SUFFIX, '').split(',');
-  if (given.length === 0 || surnameOf(name) !== family.trim()) return name;
+  if (given.length === 0 || (surname ?? surnameOf(name)) !== family.trim()) return name;
   return oneLine([...given, family, suffix?.[1] ?? ''].join(' '));
 }
 
@@ -29,7 +29,8 @@ function fromWholeName(written: string): Name {
   if (capitals && !written.includes(',')) {
     return { fullName: `${given} ${capitals}`, surname: capitals };
   }
-  return { fullName: inSpokenOrder(written), surname: surnameOf(written) };
+  const surname = surnameOf(written);
+  return { fullName: inSpokenOrder(written, surname), surname };
 }
 
 /** Null when the row names nobody. */

@@ -137,14 +137,17 @@ function errorIn({ fullName, notes, inscription }: Person, use: ImportRow['use']
 }
 
 function readRow(row: RowReader, settings: ImportSettings): Omit<ImportRow, 'line' | 'origin'> {
-  const name = readName(row) ?? { fullName: '', surname: '' };
-  const dates = readDates(row, settings.order);
-  const hasDied = Boolean(dates.death ?? dates.burialDate);
-  const use = readUse(row, row.exported ? '' : name.fullName, hasDied);
+  const { fullName = '', surname = '' } = readName(row) ?? {};
+  const { birth, death, burialDate } = readDates(row, settings.order);
+  const hasDied = Boolean(death ?? burialDate);
+  const use = readUse(row, row.exported ? '' : fullName, hasDied);
   const place = readPlace(readPlaceText(row, settings.section), row.exported);
   const person: Person = {
-    ...name,
-    ...dates,
+    fullName,
+    surname,
+    birth,
+    death,
+    burialDate,
     otherNames: row.line('otherNames', ', '),
     locationNote: readLocationNote(row),
     remains: readRemains(row),

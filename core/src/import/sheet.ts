@@ -62,7 +62,7 @@ function textOf(bytes: Uint8Array): string {
 }
 
 function cleanCell(cell: string): string {
-  return unguardFormula(cell.replace(/^="(.*)"$/, '$1')).trim();
+  return cell && unguardFormula(cell.replace(/^="(.*)"$/, '$1')).trim();
 }
 
 /** Up to `most` rows that aren't blank, and the first line whose quotation marks don't pair up. */

@@ -1,4 +1,5 @@
 import humanparser from 'humanparser';
+import { LIMITS } from '../limits';
 
 const ASIDES = /\([^)]*\)|\[[^\]]*\]|["“][^"“”]*["”]|\sn[ée]e\s[^,]*/gi;
 const KINSHIP = /,?\s(?:son|daughter|dau\.?|child|infant|wife|widow|husband) of\s.*$/i;
@@ -12,6 +13,8 @@ const OPTIONS = {
 
 /** The name to file someone under. A single word, such as "Unknown", is its own surname. */
 export function surnameOf(fullName: string): string {
+  // Nothing longer is a name, and the patterns would be slow on it.
+  if (fullName.length > LIMITS.shortText) return surnameOf(fullName.slice(-LIMITS.shortText));
   const name =
     fullName.replace(ASIDES, ' ').replace(/\s*,/g, ', ').replace(/\s+/g, ' ').trim() ||
     fullName.trim();

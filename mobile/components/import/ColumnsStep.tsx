@@ -16,6 +16,7 @@ import { Picker } from '@/components/ui/Picker';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { afterPaint } from '@/hooks/useImport';
 import { useLedger } from '@/hooks/useLedger';
 import { tell } from '@/lib/dialogs';
 import type { PickedSheet } from '@/repositories/importRepository';
@@ -47,11 +48,12 @@ export function ColumnsStep({
   const [roles, setRoles] = useState(() => chosen?.roles ?? guessColumns(sheet));
   const [section, setSection] = useState(chosen?.section ?? defaultSection(ledger));
   const [answer, setAnswer] = useState<NumericOrder | null>(chosen?.order ?? null);
+  const [reading, setReading] = useState(false);
   const evidence = useMemo(() => findNumericOrder(sheet, roles), [sheet, roles]);
   const order = answer ?? evidence.order;
   const needsSection = roles.includes('row') && !roles.includes('section');
 
-  const next = (): void => {
+  const next = async (): Promise<void> => {
     const fault = columnsFault(roles);
     if (fault) void tell('A name is needed', fault);
     else if (evidence.example && !order) {
@@ -59,7 +61,11 @@ export function ColumnsStep({
         'Day first or month first?',
         `This file doesn’t show how to read dates such as ${evidence.example}. Choose under Dates.`,
       );
-    } else onNext({ roles, order: order ?? 'month-first', section: oneLine(section) });
+    } else {
+      setReading(true);
+      await afterPaint();
+      onNext({ roles, order: order ?? 'month-first', section: oneLine(section) });
+    }
   };
 
   return (
@@ -68,7 +74,7 @@ export function ColumnsStep({
       footer={
         <>
           <Button label="Other file" kind="secondary" className="flex-1" onPress={onBack} />
-          <Button label="Preview" className="flex-1" onPress={next} />
+          <Button label="Preview" className="flex-1" busy={reading} onPress={next} />
         </>
       }
     >
