@@ -19,6 +19,7 @@ import { MINUTE_MS } from './http/rateLimits';
 import { Routes } from './http/routes';
 import { secure } from './http/security';
 import { serveWebApp } from './http/webApp';
+import { publishingRoutes } from './publishing/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 
@@ -72,6 +73,7 @@ export async function buildApp(services: Services, webRoot?: string): Promise<Fa
   await photoRoutes(routes, services);
   signInRoutes(routes, services);
   syncRoutes(routes, services);
+  publishingRoutes(routes, services, webRoot);
   await serveWebApp(app, webRoot);
   return app;
 }

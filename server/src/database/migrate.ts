@@ -2,10 +2,11 @@ import { sql, type Kysely } from 'kysely';
 import { OperatorError } from '../settings';
 import { isPostgres } from './connect';
 import * as records from './migrations/001-records';
+import * as publishing from './migrations/002-publishing';
 import type { Db } from './tables';
 
 /** One entry per version, in SQL that both engines take. A released one is never edited: add another. */
-const MIGRATIONS: readonly { up(db: Kysely<unknown>): Promise<void> }[] = [records];
+const MIGRATIONS: readonly { up(db: Kysely<unknown>): Promise<void> }[] = [records, publishing];
 
 /** Any number that no other program in the database locks. */
 const MIGRATION_LOCK = 1_887_001;
