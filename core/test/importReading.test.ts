@@ -86,6 +86,7 @@ describe('columns', () => {
     ['Name,Grave No.,Lot #,Sec', 'fullName plot row section'],
     ['Name,Section,Row,Plot,Grave', 'fullName section row plot locationNote'],
     ['Name,Section,Block,Row,Grave', 'fullName section section row plot'],
+    ['FullName,DateOfBirth,dateofdeath,RowNumber,PLOTNO', 'fullName birth death row plot'],
     ['Name,Died,Died', 'fullName death extra'],
   ])('guesses %s', (headings, roles) => {
     const row = headings.split(',').map((_, column) => (column ? '1' : 'Ida Moss'));
@@ -173,6 +174,10 @@ describe('dates', () => {
     expect(dates).toEqual([expected]);
     expect(rows[0].flags.length > 0).toBe(flagged);
     expect(cells.split(',').some((cell) => cell && burials[0].notes.includes(cell))).toBe(flagged);
+  });
+
+  test('takes the order from a heading that gives it', () => {
+    expect(importFile('Name,Died (DD/MM/YYYY)\nIda Moss,3/4/1912').dates).toEqual(['|1912-04-03|']);
   });
 
   test('reads dates in parts, and birth and death in one column', () => {

@@ -16,6 +16,8 @@ test.each([
   ['Amos "Red" Whitlock', 'Whitlock'],
   ['Mary Dodd, wife of John', 'Dodd'],
   ['Infant son of John Dodd', 'Dodd'],
+  ['John Dodd, Capt.', 'Dodd'],
+  ['Dodd, Mrs', 'Dodd'],
   ['Lin Ma', 'Ma'],
   ['Unknown', 'Unknown'],
   ['(unnamed)', '(unnamed)'],

@@ -10,6 +10,8 @@ export type PlaceLevel = (typeof PLACE_LEVELS)[number];
 export type Meaning = ColumnRole | PlaceLevel | 'date';
 
 const NOISE = /\b(?:of|the|no|nr|num|number|id|ref|reference|deceaseds?|decedents?|persons?)\b/g;
+/** The same in a heading with no spaces, such as PLOTNO or dateofbirth. */
+const RUN_IN_NOISE = /^(date|year)of|(?:no|num|number)$/;
 const EVENTS = {
   birth: 'birth|born|b',
   death: 'death|died|d|passed|passing',
@@ -19,7 +21,10 @@ const DATE_PARTS = { Year: 'year|yr|yyyy', Month: 'month|mon?|mm', Day: 'day|dd'
 
 /** Patterns for a heading with its small words and spaces taken out. The first match wins. */
 const PATTERNS: [Meaning, string][] = [
-  ['fullName', '(full|complete|burial|interred)?names?|occupant|(last|sur)(name)?(first|fore).*'],
+  [
+    'fullName',
+    '(full|complete|burial|interred|occupant)?names?|occupant|(last|sur)(name)?(first|fore).*',
+  ],
   ['fullName', 'name(interred|buried|(last|first|sur).*)|(first|fore)(name)?(and)?(last|sur).*'],
   ['surname', 'surnames?|(last|family|l)(name)?'],
   ['givenNames', '(first|fore|given|christian|f)(and)?(middle)?(names?)?'],
@@ -34,7 +39,7 @@ const PATTERNS: [Meaning, string][] = [
   ...Object.entries(EVENTS).flatMap(([event, words]): [Meaning, string][] => [
     [
       (event === 'burial' ? 'burialDate' : event) as Meaning,
-      `(date|when)(${words})|(${words})(date|dt|on)|${words.replace(/\|(b|d|funeral)\b/, '')}`,
+      `(date|when)(${words})|(${words})(date|datetime|dt|on)|${words.replace(/\|(b|d|funeral)\b/, '')}`,
     ],
     ...Object.entries(DATE_PARTS).map(([part, unit]): [Meaning, string] => [
       `${event}${part}` as Meaning,
@@ -70,9 +75,9 @@ const HINT = /\(.*\)|\[.*\]|\b[dmy]{1,4}[/.-][dmy]{1,4}[/.-][dmy]{1,4}\b|\by\/n\
 const LONGEST_HEADING = 80;
 
 function match(heading: string): Meaning | null {
-  const words = fold(heading);
+  const words = fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2'));
   if (/^(deceased|decedent|person)$/.test(words)) return 'fullName';
-  const key = words.replace(NOISE, '').replaceAll(' ', '');
+  const key = words.replace(NOISE, '').replaceAll(' ', '').replace(RUN_IN_NOISE, '$1');
   return MATCHERS.find(({ pattern }) => pattern.test(key))?.meaning ?? null;
 }
 

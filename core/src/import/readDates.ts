@@ -25,6 +25,7 @@ const PARTS: Record<Field, [day: ColumnRole, month: ColumnRole, year: ColumnRole
   burialDate: ['burialDay', 'burialMonth', 'burialYear'],
 };
 const LIFESPAN = /^(.*?\d{4}\??|\??)\s*(?:-|–|—|to)\s*((?:.*\d{4}.*)?\??)$/;
+const ORDER_HINT = /\b(?:(dd?\Wmm?)|mm?\Wdd?)\Wy/i;
 const LONGEST_LIFE = 110;
 const LONGEST_WAIT_FOR_BURIAL = 10;
 /** Dates written the other way round are slips while they are fewer than one in this many. */
@@ -42,6 +43,9 @@ export function findNumericOrder(sheet: Sheet, roles: readonly ColumnRole[]): Or
   let example: string | null = null;
   for (const [column, role] of roles.entries()) {
     if (role !== 'lifespan' && !FIELDS.some((field) => field === role)) continue;
+    // A heading such as "Died (dd/mm/yyyy)" counts as one date.
+    const hinted = ORDER_HINT.exec(sheet.headings[column] ?? '');
+    if (hinted) votes[hinted[1] ? 'day-first' : 'month-first'] += 1;
     for (const { cells } of sheet.rows) {
       const cell = cells[column] ?? '';
       for (const text of role === 'lifespan' ? halvesOf(cell) : [cell]) {

@@ -130,7 +130,7 @@ export function shortened(text: string): string {
 function errorIn({ fullName, notes, inscription }: Person, use: ImportRow['use']): string | null {
   if (!fullName && use !== 'reserved') {
     const says = oneLine(notes.slice(0, LIMITS.shortText));
-    return `This row has no name.${says && ` It says “${says}”.`}`;
+    return `This row has no name.${says && ` It says: ${says}`}`;
   }
   if (Math.max(notes.length, inscription.length) <= LIMITS.longText) return null;
   return `Its notes or inscription run past ${formatCount(LIMITS.longText)} characters. Shorten them.`;

@@ -33,8 +33,8 @@ const WORKBOOK_SIGNATURES = ['80,75,3,4', '208,207,17,224'];
 const OTHER_FORMATS = /^\s*(?:%PDF|<[?!a-z]|\{)|\0[^\0]+\0[^\0]+\0[^\0]/i;
 const SAVE_AS_CSV = 'Open it in your spreadsheet program, choose Save As, and pick CSV.';
 const RULED_LINE = /^[-=_*`~\t ]{3,}$/;
-const CAPTION =
-  /^(?:(?:grand |sub-?)?totals?\b|page \d|(?:printed|updated)\b|(?:section|row|block) \w{1,3}$)/i;
+const TOTAL = /^(?:grand |sub-?)?totals?(?: (?:burials|graves|records|rows))?\W*\d*$/i;
+const CAPTION = /^(?:page \d|(?:printed|updated)\b|(?:section|row|block) (?:\d+|[a-z])$)/i;
 
 function fail(message: string): never {
   throw new RefusalError(refuse(message, 'invalid'));
@@ -146,8 +146,8 @@ function signatureOf(row: SheetRow): string {
 
 function isCaption(row: SheetRow): boolean {
   const [first = '', ...rest] = filled(row);
-  if (!CAPTION.test(first)) return false;
-  return /total/i.test(first) ? !rest.some((cell) => /[a-z]/i.test(cell)) : rest.length === 0;
+  if (TOTAL.test(first)) return !rest.some((cell) => /[a-z]/i.test(cell));
+  return rest.length === 0 && CAPTION.test(first);
 }
 
 /** Reading on under the first headings would put people's details in the wrong fields. */
@@ -172,7 +172,7 @@ export function readSheet(bytes: Uint8Array): Sheet {
   if (all.length >= most) tooManyRows();
   if (misquoted) {
     fail(
-      `Line ${misquoted} has a quotation mark (") without its partner, so rows would run together. Correct that line and try again.`,
+      `Line ${misquoted} has a quotation mark (") out of place or without its partner, so rows would run together. Correct that line and try again.`,
     );
   }
 

@@ -82,7 +82,7 @@ export function ColumnsStep({
         <Card title="Dates">
           <Text>
             {evidence.order
-              ? `The file’s other dates show how to read ${evidence.example}.`
+              ? `The file shows how to read ${evidence.example}.`
               : `Which comes first in ${evidence.example}? The file doesn’t show it.`}
           </Text>
           <Segmented<NumericOrder>
@@ -118,7 +118,9 @@ export function ColumnsStep({
               onChange={(picked) => setRoles(withRole(roles, column, picked))}
             />
             <Text variant="small" tone="quiet" numberOfLines={1}>
-              {oneLine(sampleOf(sheet, column, 3).join(' · ').slice(0, 200)) || 'Empty'}
+              {oneLine(
+                [...new Set(sampleOf(sheet, column, 20))].slice(0, 3).join(' · ').slice(0, 200),
+              ) || 'Empty'}
             </Text>
           </View>
         ))}
