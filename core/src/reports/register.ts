@@ -1,0 +1,122 @@
+import type { Ledger } from '../records/ledger';
+import type { Burial } from '../records/types';
+import { sectionIdOf } from '../ids';
+import { countOf, formatCount } from '../text/phrases';
+import { filingDate, inDateOrder, inSurnameOrder, inWalkingOrder } from './burialOrder';
+import {
+  centredLines,
+  lines,
+  signatureLine,
+  space,
+  together,
+  under,
+  type Block,
+} from './layout/blocks';
+import { makeDocument, titleBlocks, type PrintedDocument, type Printing } from './layout/document';
+import { frameOf } from './layout/style';
+import { inscriptionsHeading, registerEntry, registerTable } from './registerEntry';
+import { describeScope, selectBurials, type RegisterScope } from './registerScope';
+import { sectionPlan } from './sectionPlan';
+
+const TITLE = 'Burial register';
+
+interface Ordering {
+  words: string;
+  sort(ledger: Ledger, burials: readonly Burial[]): Burial[];
+  guide(ledger: Ledger, burial: Burial): string;
+}
+
+const ORDERINGS = {
+  surname: {
+    words: 'in order of surname',
+    sort: (_, burials) => inSurnameOrder(burials),
+    guide: (_, { surname, fullName }) => surname || fullName,
+  },
+  date: {
+    words: 'in order of burial, or of death where the burial’s date is not known',
+    sort: (_, burials) => inDateOrder(burials),
+    guide: (_, burial) => String(filingDate(burial)?.year ?? 'Undated'),
+  },
+  location: {
+    words: 'in walking order',
+    sort: inWalkingOrder,
+    guide: (ledger, { cellId }) =>
+      (cellId && ledger.stored('section', sectionIdOf(cellId))?.name) ?? 'Unplaced',
+  },
+} satisfies Record<string, Ordering>;
+
+export type RegisterOrder = keyof typeof ORDERINGS;
+
+export interface RegisterOptions extends RegisterScope {
+  order: RegisterOrder;
+  inscriptions: boolean;
+  plans: boolean;
+}
+
+/** "1,200 burials · 900 caskets · 40 cremated · 12 veterans · 3 unplaced". */
+function totalsOf(burials: readonly Burial[]): string {
+  const count = (test: (burial: Burial) => boolean): number => burials.filter(test).length;
+  const parts = [
+    countOf(
+      count(({ remains }) => remains === 'casket'),
+      'casket',
+    ),
+    `${formatCount(count(({ remains }) => remains === 'cremains'))} cremated`,
+    countOf(
+      count(({ veteran }) => veteran),
+      'veteran',
+    ),
+    `${formatCount(count(({ cellId }) => !cellId))} unplaced`,
+  ].filter((part) => !part.startsWith('0'));
+  return [countOf(burials.length, 'burial'), ...parts].join(' · ');
+}
+
+export function burialRegister(
+  ledger: Ledger,
+  options: RegisterOptions,
+  printing: Printing,
+): PrintedDocument {
+  const frame = frameOf(printing.paper);
+  const table = registerTable(frame);
+  const ordering = ORDERINGS[options.order];
+  const { burials, omissions } = selectBurials(ledger, options);
+  const scope = `${describeScope(ledger, options)}, ${ordering.words}`;
+  const sections = ledger.sections.filter(({ id }) => id === (options.sectionId ?? id));
+
+  const opening = [
+    ...titleBlocks(ledger.cemetery, TITLE, frame),
+    ...centredLines([scope, totalsOf(burials), ...omissions].join('\n'), 'body', frame.width),
+    space(20),
+    ...(options.plans ? sections.flatMap((section) => sectionPlan(ledger, section, frame)) : []),
+  ];
+  const entries = ordering.sort(ledger, burials).map((burial, index) => {
+    const entry = registerEntry(ledger, burial, String(index + 1), table, options.inscriptions);
+    for (const block of entry.blocks) block.guide = ordering.guide(ledger, burial);
+    return entry;
+  });
+  const body: Block[] = [
+    ...entries.flatMap((entry) => entry.blocks),
+    ...under(
+      inscriptionsHeading(table),
+      entries.flatMap((entry) => entry.overflow),
+    ),
+  ];
+  if (burials.length === 0) {
+    body.push(...under(table.heading, lines('There are no burials to list.', 'body', frame.width)));
+  }
+  // A signature alone on a page would vouch for nothing.
+  const closing = [
+    ...body.splice(-1),
+    space(16),
+    ...lines(
+      `End of the register: ${countOf(burials.length, 'entry', 'entries')}.`,
+      'body',
+      frame.width,
+    ),
+    signatureLine('Keeper’s signature'),
+  ];
+
+  const subject = options.sectionId ? `register ${sections[0]?.name ?? ''}` : 'register';
+  const blocks = [...opening, ...body, ...together(closing, frame)];
+  return makeDocument({ cemetery: ledger.cemetery, title: TITLE, subject }, blocks, printing);
+}

@@ -1,0 +1,143 @@
+import { formatDate } from '../dates/partialDate';
+import { REMAINS_WORDS } from '../export/burialsCsv';
+import { cellLabel, colLabel, rowLabel } from '../grid/labels';
+import { plotIdOf } from '../grid/plots';
+import { positionOf } from '../ids';
+import type { Ledger } from '../records/ledger';
+import type { Burial } from '../records/types';
+import { markup, type Markup } from '../text/html';
+import {
+  fitsOnePage,
+  lines,
+  passage,
+  ruled,
+  sideBySide,
+  space,
+  stacked,
+  textRow,
+  together,
+  under,
+  type Block,
+} from './layout/blocks';
+import { oneLine } from './layout/measure';
+import { COLUMN_GAP, type Frame } from './layout/style';
+
+const HEADINGS = ['No.', 'Name', 'Born', 'Died', 'Buried', 'Plot', 'Remains'];
+const WIDTHS = { number: 38, date: 78, plot: 132, remains: 58 };
+/** A longer inscription follows the last entry, so that its own entry stays in one piece. */
+const INSCRIPTION_LINES = 12;
+
+export interface RegisterTable {
+  frame: Frame;
+  nameWidth: number;
+  /** From the name to the right margin. */
+  detailWidth: number;
+  heading: Block;
+}
+
+export function registerTable(frame: Frame): RegisterTable {
+  const { number, date, plot, remains } = WIDTHS;
+  const detailWidth = frame.width - number - COLUMN_GAP;
+  const nameWidth = detailWidth - 3 * date - plot - remains - 5 * COLUMN_GAP;
+  const widths = [number, nameWidth, date, date, date, plot, remains];
+  return { frame, nameWidth, detailWidth, heading: textRow(HEADINGS, widths, 'label') };
+}
+
+/** The plot's label, and which grave of a joined plot. */
+function placeInWords(ledger: Ledger, { cellId }: Burial): string {
+  if (!cellId) return 'Unplaced';
+  const plotId = plotIdOf(ledger, cellId);
+  const label = oneLine(cellLabel(ledger, plotId));
+  if (plotId === cellId) return label;
+  const { sectionId, row, col } = positionOf(cellId);
+  const section = ledger.stored('section', sectionId);
+  if (!section) return label;
+  const otherRow = row === positionOf(plotId).row ? '' : `${rowLabel(section, row)}–`;
+  return `${label}, grave ${otherRow}${colLabel(section, col)}`;
+}
+
+/** The surname in bold, which is what a reader runs a finger down the page for. */
+function withSurnameMarked(name: string, surname: string): Markup {
+  const start = surname ? name.lastIndexOf(surname) : -1;
+  if (start < 0) return markup`${name}`;
+  return markup`${name.slice(0, start)}<b>${surname}</b>${name.slice(start + surname.length)}`;
+}
+
+function labelled(facts: readonly [label: string, text: string][]): string {
+  return facts.flatMap(([label, text]) => (text ? `${label}: ${text}` : [])).join(' · ');
+}
+
+function detailsOf(burial: Burial): string {
+  const facts = labelled([
+    ['Other names', burial.otherNames],
+    ['Location', burial.locationNote],
+    ['Funeral home', burial.funeralHome],
+    ['Officiant', burial.officiant],
+  ]);
+  return oneLine([burial.veteran && 'Veteran', facts].filter(Boolean).join(' · '));
+}
+
+function indented(block: Block, beside = ''): Block {
+  const content = markup`<div>${block.content}</div>`;
+  return sideBySide([passage(beside, 'entry', WIDTHS.number), { height: block.height, content }]);
+}
+
+export interface Entry {
+  blocks: Block[];
+  /** An inscription too long to print in its entry. */
+  overflow: Block[];
+}
+
+export function registerEntry(
+  ledger: Ledger,
+  burial: Burial,
+  number: string,
+  table: RegisterTable,
+  withInscription: boolean,
+): Entry {
+  const { frame, nameWidth, detailWidth, heading } = table;
+  const name = oneLine(burial.fullName);
+  const dates = [burial.birth, burial.death, burial.burialDate].map((date) => formatDate(date));
+  const place = placeInWords(ledger, burial);
+  const remains = burial.remains ? REMAINS_WORDS[burial.remains] : '';
+  const details = detailsOf(burial);
+
+  const carved = withInscription ? burial.inscription.trim() : '';
+  let inscription = carved ? lines(`Inscription: ${carved}`, 'small', detailWidth) : [];
+  let overflow: Block[] = [];
+  if (inscription.length > INSCRIPTION_LINES) {
+    overflow = lines(carved, 'small', detailWidth).map((line, index) =>
+      indented(line, index === 0 ? number : ''),
+    );
+    overflow.push(space(10));
+    inscription = lines('Inscription: printed after the last entry.', 'small', detailWidth);
+  }
+
+  const columns = sideBySide([
+    passage(number, 'entry', WIDTHS.number),
+    passage(name, 'name', nameWidth, withSurnameMarked(name, oneLine(burial.surname))),
+    ...dates.map((date) => passage(date, 'entry', WIDTHS.date)),
+    passage(place, 'entry', WIDTHS.plot),
+    passage(remains, 'entry', WIDTHS.remains),
+  ]);
+  const below = details ? [passage(details, 'small', detailWidth), ...inscription] : inscription;
+  const row = ruled(below.length > 0 ? stacked([columns, indented(stacked(below))]) : columns);
+  const entry = { ...row, heading };
+  if (fitsOnePage(entry, frame)) return { blocks: [entry], overflow };
+
+  // Too tall for a page in its columns, so it takes the page's whole width.
+  const facts = labelled(
+    [...dates, place, remains].map((text, i) => [HEADINGS[i + 2] ?? '', text]),
+  );
+  const wide = [
+    ...lines(name, 'entry', detailWidth),
+    ...lines(`${facts}\n${details}`, 'small', detailWidth),
+    ...inscription,
+  ].map((line, index) => indented(line, index === 0 ? number : ''));
+  return { blocks: together(under(heading, [...wide, ruled(space(0))]), frame), overflow };
+}
+
+export function inscriptionsHeading({ detailWidth }: RegisterTable): Block {
+  const row = textRow(['No.', 'Long inscriptions'], [WIDTHS.number, detailWidth], 'label');
+  return stacked([space(16), row, space(4)]);
+}
