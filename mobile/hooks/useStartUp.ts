@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { FONT_FILES } from '@/constants/fonts';
 import { loadSession } from '@/lib/session';
 import { CemeteryRepository } from '@/repositories/cemeteryRepository';
+import { CrashRepository } from '@/repositories/crashRepository';
 import { SyncRepository } from '@/repositories/syncRepository';
 import { openDatabase } from '@/services/database';
 import { prepareOfflineStart } from '@/services/offlineStart';
@@ -24,6 +25,7 @@ export function useStartUp(): { startUp: UseQueryResult<true>; openElsewhere: bo
       await CemeteryRepository.resume();
       await fonts;
       prepareOfflineStart();
+      void CrashRepository.start();
       return true as const;
     },
   });
