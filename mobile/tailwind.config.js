@@ -7,7 +7,8 @@ module.exports = {
   darkMode: 'class',
   theme: {
     screens: { wide: `${WIDE_SCREEN}px` },
-    colors: { transparent: 'transparent', ...COLORS },
+    // Tailwind's reset takes the placeholders' colour from gray-400.
+    colors: { transparent: 'transparent', gray: { 400: COLORS.quiet }, ...COLORS },
     // Crimson Text and Mate SC have small letters, so the scale starts at 16.
     fontSize: {
       sm: ['16px', '21px'],

@@ -9,14 +9,16 @@ export interface RunningServer {
   url: string;
   dataDir: string;
   /** Stops it, runs `meanwhile`, and starts it again at the same address with the same data. */
-  restart(meanwhile?: () => Promise<void>): Promise<void>;
+  restart(meanwhile?: () => Promise<void>, signal?: NodeJS.Signals): Promise<void>;
   /** Stops it and removes its data. */
   close(): Promise<void>;
 }
 
 export const CLI = join(ROOT, 'dist/server/cli.js');
 
-async function launch(env: NodeJS.ProcessEnv): Promise<{ url: string; stop(): Promise<void> }> {
+async function launch(
+  env: NodeJS.ProcessEnv,
+): Promise<{ url: string; stop(signal?: NodeJS.Signals): Promise<void> }> {
   const child = spawn(process.execPath, [CLI], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exited = once(child, 'exit');
   const url = await new Promise<string>((resolve, reject) => {
@@ -28,8 +30,8 @@ async function launch(env: NodeJS.ProcessEnv): Promise<{ url: string; stop(): Pr
   });
   return {
     url,
-    async stop() {
-      child.kill();
+    async stop(signal) {
+      child.kill(signal);
       await exited;
     },
   };
@@ -50,8 +52,8 @@ export async function startServer(settings: Record<string, string> = {}): Promis
   return {
     url,
     dataDir,
-    async restart(meanwhile) {
-      await running.stop();
+    async restart(meanwhile, signal) {
+      await running.stop(signal);
       await meanwhile?.();
       running = await launch({ ...env, PORT: new URL(url).port });
     },

@@ -1,37 +1,14 @@
-import { TIER_NAMES, type Ability } from '@cemetery/core/rules/access';
+import { TIER_NAMES } from '@cemetery/core/rules/access';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { GuardedCard } from '@/components/shell/GuardedCard';
 import { Screen } from '@/components/shell/Screen';
 import { Badge } from '@/components/ui/Badge';
-import type { IconName } from '@/components/ui/Icon';
 import { MenuCard } from '@/components/ui/MenuCard';
-import { useGuard, useRefusal } from '@/hooks/useAccess';
 import { useAttentionCount } from '@/hooks/useAttention';
 import { useLeaveCemetery } from '@/hooks/useCemeteries';
 import { useLedger } from '@/hooks/useLedger';
 import { useSession } from '@/hooks/useSession';
-
-interface Entry {
-  icon: IconName;
-  title: string;
-  text: string;
-  href: string;
-  ability: Ability;
-}
-
-/** Left out for a role that can never use it; locked on a plan that doesn't have it. */
-function GuardedCard({ href, ability, ...card }: Entry): ReactElement | null {
-  const refusal = useRefusal(ability);
-  const guard = useGuard();
-  if (refusal?.code === 'role') return null;
-  return (
-    <MenuCard
-      {...card}
-      locked={refusal !== null}
-      onPress={() => guard(refusal) && router.push(href)}
-    />
-  );
-}
 
 export function MoreMenu(): ReactElement {
   const { tier } = useLedger().cemetery;

@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/shell/Screen';
-
-export default function ReportsTab(): ReactElement {
-  return <Screen tab>{null}</Screen>;
-}
+export { ReportsMenu as default } from '@/components/reports/ReportsMenu';

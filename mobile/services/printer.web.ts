@@ -1,0 +1,33 @@
+import type { PrintedDocument } from '@cemetery/core/reports/layout/document';
+import { Asset } from 'expo-asset';
+
+const FRAME_ID = 'printed-document';
+/** Some browsers go on reading the frame after `print` has returned. */
+const KEEP_MS = 5 * 60_000;
+
+export async function fontInBase64(module: number): Promise<string> {
+  const bytes = new Uint8Array(await (await fetch(Asset.fromModule(module).uri)).arrayBuffer());
+  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+}
+
+/** Opens the browser's print dialog, which also saves PDFs. expo-print would print the app itself. */
+export async function print(html: string, _printed: PrintedDocument): Promise<void> {
+  document.getElementById(FRAME_ID)?.remove();
+  const frame = Object.assign(document.createElement('iframe'), { id: FRAME_ID, srcdoc: html });
+  frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
+  await new Promise((resolve) => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+  const page = frame.contentWindow;
+  if (!page) throw new Error('The browser would not open the document.');
+  page.document.fonts.forEach((font) => void font.load());
+  await page.document.fonts.ready;
+
+  // Chrome names the PDF for the outer page.
+  const { title } = document;
+  document.title = page.document.title;
+  page.print();
+  document.title = title;
+  setTimeout(() => frame.remove(), KEEP_MS);
+}
