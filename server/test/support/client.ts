@@ -105,7 +105,11 @@ export class Client {
     const form = new FormData();
     form.set('cemeteryId', cemeteryId);
     form.set('photoId', photoId);
-    form.set('photo', new Blob([bytes], { type: 'image/jpeg' }), 'headstone.jpg');
+    form.set(
+      'photo',
+      new Blob([bytes as Uint8Array<ArrayBuffer>], { type: 'image/jpeg' }),
+      'headstone.jpg',
+    );
     return this.post('/photos', form);
   }
 }
