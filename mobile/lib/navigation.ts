@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { mapTarget } from './map/target';
 
 /** A screen opened from a link has nothing behind it. */
 export function goBack(): void {
@@ -12,9 +13,18 @@ export function goHome(path = '/'): void {
   router.replace(/^\/\w/.test(path) ? path : '/');
 }
 
+function openMap(): void {
+  if (router.canDismiss()) router.dismissTo('/map');
+  else router.navigate('/map');
+}
+
 /** Opens the map centred on a plot, with its sheet showing. */
 export function showOnMap(cellId: string): void {
-  const href = { pathname: '/map', params: { plot: cellId } };
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
+  mapTarget.set({ cellId });
+  openMap();
+}
+
+export function showSectionOnMap(sectionId: string): void {
+  mapTarget.set({ sectionId });
+  openMap();
 }

@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/shell/Screen';
-
-export default function MapTab(): ReactElement {
-  return <Screen tab>{null}</Screen>;
-}
+export { MapScreen as default } from '@/components/map/MapScreen';
