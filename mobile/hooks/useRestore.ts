@@ -15,7 +15,7 @@ import { useGuard } from './useAccess';
 import { useCemetery } from './useLedger';
 import { useSave } from './useSave';
 
-const ABILITIES = { burial: 'edit', owner: 'deeds', section: 'sections' } as const;
+export const RESTORE_ABILITIES = { burial: 'edit', owner: 'deeds', section: 'sections' } as const;
 const SECTION_FIRST = 'If the section was deleted, restore that first.';
 
 async function burialDraft(ledger: Ledger, burial: Burial): Promise<Draft | null> {
@@ -75,7 +75,7 @@ export function useRestore(): (item: DeletedItem) => Promise<void> {
   const busy = useRef(false);
   return async (item) => {
     const { ledger, copy } = replica;
-    const refusal = accessRefusal(ABILITIES[item.entity], copy.role, ledger.cemetery.tier);
+    const refusal = accessRefusal(RESTORE_ABILITIES[item.entity], copy.role, ledger.cemetery.tier);
     if (busy.current || !guard(refusal)) return;
     busy.current = true;
     const draft = await draftFor(ledger, item);

@@ -1,14 +1,14 @@
 import { BURIAL_DATES, type BurialEntry } from '@cemetery/core/actions/burialsForm';
 import type { Plot } from '@cemetery/core/grid/plots';
 import type { Ledger } from '@cemetery/core/records/ledger';
-import { useEffect, useRef, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import type { ReactElement } from 'react';
 import { DateField } from '@/components/date/DateField';
 import { PhotoField } from '@/components/photo/PhotoField';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Segmented } from '@/components/ui/Segmented';
 import { TextField } from '@/components/ui/TextField';
+import { useFieldFocus } from '@/hooks/useFieldFocus';
 import type { Form } from '@/hooks/useForm';
 import { FurtherFields } from './FurtherFields';
 import { GraveField } from './GraveField';
@@ -20,8 +20,6 @@ const REMAINS = (['casket', 'cremains'] as const).map((value) => ({
   label: REMAINS_LABELS[value],
 }));
 
-const TYPING_ORDER = ['fullName', ...BURIAL_DATES] as const;
-
 interface Props {
   form: Form<BurialEntry>;
   ledger: Ledger;
@@ -32,30 +30,21 @@ interface Props {
 }
 
 export function BurialFields({ form, ledger, plot, autoFocus, onLastEnter }: Props): ReactElement {
-  const { values, errors, submitCount, isSubmitting, setFieldValue } = form;
-  const inputs = useRef<(TextInput | null)[]>([]);
-  const hold = (index: number) => (input: TextInput | null) => void (inputs.current[index] = input);
-  const focus = (index: number) => () => inputs.current[index]?.focus();
-
-  // A refused save goes to its first mistake, which may have been scrolled out of sight.
-  const answered = useRef(0);
-  useEffect(() => {
-    if (isSubmitting || answered.current === submitCount) return;
-    answered.current = submitCount;
-    inputs.current[TYPING_ORDER.findIndex((name) => errors[name])]?.focus();
-  }, [errors, isSubmitting, submitCount]);
+  const { values, setFieldValue } = form;
+  const { hold, focus } = useFieldFocus(form, ['fullName', ...BURIAL_DATES]);
+  const afterDate = { birth: focus('death'), death: focus('burialDate'), burialDate: onLastEnter };
 
   return (
     <Card>
-      <NameField ref={hold(0)} form={form} autoFocus={autoFocus} onNext={focus(1)} />
-      {BURIAL_DATES.map((name, index) => (
+      <NameField ref={hold('fullName')} form={form} autoFocus={autoFocus} onNext={focus('birth')} />
+      {BURIAL_DATES.map((name) => (
         <DateField
           key={name}
-          ref={hold(index + 1)}
+          ref={hold(name)}
           label={DATE_LABELS[name]}
           form={form}
           name={name}
-          onNext={name === 'burialDate' ? onLastEnter : focus(index + 2)}
+          onNext={afterDate[name]}
         />
       ))}
       <Segmented

@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
+import { enterGoesTo } from '@/hooks/useFieldFocus';
 import type { Form } from '@/hooks/useForm';
 
 interface Props {
@@ -48,9 +49,7 @@ export function NameField({ form, ref, autoFocus, onNext }: Props): ReactElement
         autoCapitalize="words"
         autoCorrect={false}
         autoComplete="off"
-        returnKeyType="next"
-        blurOnSubmit={false}
-        onSubmitEditing={onNext}
+        {...enterGoesTo(onNext)}
         {...form.text('fullName')}
       />
       {showsSurname && (
@@ -63,7 +62,7 @@ export function NameField({ form, ref, autoFocus, onNext }: Props): ReactElement
           value={surname ?? worked}
           error={form.errors.surname}
           onChangeText={(text) => void form.setFieldValue('surname', text)}
-          onSubmitEditing={onNext}
+          {...enterGoesTo(onNext)}
         />
       )}
     </>

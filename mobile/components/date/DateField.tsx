@@ -7,6 +7,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { NUMERIC_ORDER } from '@/constants/locale';
+import { enterGoesTo } from '@/hooks/useFieldFocus';
 import type { Form } from '@/hooks/useForm';
 
 const PRECISIONS = [
@@ -23,9 +24,11 @@ const EXAMPLES: Record<DatePrecision, string> = {
 
 const TICK_WIDTH = 96;
 
-interface Props<Values extends object, Name> {
+interface Props<Name extends string> {
   label: string;
-  form: Form<Values>;
+  form: Pick<Form<object>, 'getFieldMeta' | 'setFieldValue' | 'setFieldTouched'> & {
+    values: Record<NoInfer<Name>, DateEntry>;
+  };
   name: Name;
   ref?: Ref<TextInput>;
   /** The Enter key. */
@@ -33,13 +36,13 @@ interface Props<Values extends object, Name> {
 }
 
 /** A date that is typed. The switch and the tick follow the text, and the reading is shown in words. */
-export function DateField<Name extends string, Values extends Record<Name, DateEntry>>({
+export function DateField<Name extends string>({
   label,
   form,
   name,
   ref,
   onNext,
-}: Props<Values, Name>): ReactElement {
+}: Props<Name>): ReactElement {
   const entry: DateEntry = form.values[name];
   const { touched, error } = form.getFieldMeta(name);
   const { date } = readDateEntry(entry, NUMERIC_ORDER);
@@ -76,12 +79,10 @@ export function DateField<Name extends string, Values extends Record<Name, DateE
           autoCorrect={false}
           autoComplete="off"
           keyboardType="numbers-and-punctuation"
-          returnKeyType={onNext ? 'next' : 'done'}
-          blurOnSubmit={!onNext}
           style={{ paddingRight: TICK_WIDTH * fontScale }}
           onChangeText={(text) => change(withText(entry, text, NUMERIC_ORDER))}
           onBlur={touch}
-          onSubmitEditing={onNext}
+          {...(onNext && enterGoesTo(onNext))}
         />
         <View className="absolute right-3 top-0.5">
           <Checkbox

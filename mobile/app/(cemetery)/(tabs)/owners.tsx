@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/shell/Screen';
-
-export default function OwnersTab(): ReactElement {
-  return <Screen tab>{null}</Screen>;
-}
+export { OwnerList as default } from '@/components/owner/OwnerList';

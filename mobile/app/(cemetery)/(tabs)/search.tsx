@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/shell/Screen';
-
-export default function SearchTab(): ReactElement {
-  return <Screen tab>{null}</Screen>;
-}
+export { SearchScreen as default } from '@/components/search/SearchScreen';

@@ -1,0 +1,1 @@
+export { UnplacedList as default } from '@/components/burial/UnplacedList';

@@ -1,0 +1,1 @@
+export { DeletedList as default } from '@/components/deleted/DeletedList';
