@@ -158,11 +158,11 @@ describe('duplicates', () => {
 
   test('matches a recorded burial by name and death year, in either name order', () => {
     const ledger = emptyCemetery();
-    const set = { fullName: 'Moss, Ida', death: { year: 1912, month: 3 } };
+    const set = { fullName: 'O’Hara, Ida', death: { year: 1912, month: 3 } };
     apply(ledger, [{ entity: 'burial', id: newId(), set }]);
-    expect(skippedLines(importFile('Name,Died\nida moss,1912\nIda Moss,1913', { ledger }))).toEqual(
-      [2],
-    );
+    expect(
+      skippedLines(importFile("Name,Died\nida o'hara,1912\nIda O’Hara,1913", { ledger })),
+    ).toEqual([2]);
   });
 });
 

@@ -10,7 +10,7 @@ export type Candidate = Pick<Burial, 'fullName' | 'cellId' | 'locationNote' | ke
 const DATE_FIELDS = ['birth', 'death', 'burialDate'] as const;
 
 function nameKey({ fullName }: Candidate): string {
-  return inSpokenOrder(oneLine(fullName)).normalize('NFC').toLowerCase();
+  return inSpokenOrder(oneLine(fullName)).normalize('NFC').replaceAll('’', "'").toLowerCase();
 }
 
 function contradict(a: LifeDates, b: LifeDates): boolean {

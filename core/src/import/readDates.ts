@@ -136,6 +136,13 @@ function flag(row: RowReader, field: Field, outcome: string): void {
   row.flags.push(`${WORDS[field]} “${wording}” ${outcome}.`);
 }
 
+/** A day number isn't read, since "19925" may as well be a mistyped year. */
+function whyUnread(text: string): string {
+  return /^\d{5}(?:[.,]\d+)?$/.test(text)
+    ? 'may be a spreadsheet’s day number. Format the column as dates and save the file again'
+    : 'can’t be read as a date';
+}
+
 export function readDates(row: RowReader, order: NumericOrder): LifeDates {
   const dates: LifeDates = { birth: null, death: null, burialDate: null };
   const doubts = new Map<Field, string>();
@@ -145,7 +152,8 @@ export function readDates(row: RowReader, order: NumericOrder): LifeDates {
     const shown = date?.day ? numericOrderShownBy(wholeText(row, field)) : null;
     const isTurnedRound = shown !== null && shown !== 'either' && shown !== order;
     if (!problem && !isTurnedRound) doubts.delete(field);
-    else doubts.set(field, date ? `is read as ${formatDate(date)}` : 'can’t be read as a date');
+    else
+      doubts.set(field, date ? `is read as ${formatDate(date)}` : whyUnread(wholeText(row, field)));
   };
   for (const field of FIELDS) read(field);
   for (const field of ['death', 'burialDate', 'birth'] as const) {
