@@ -62,6 +62,7 @@ test('a section grows to fit, with no signal @acceptance-7', async ({ page, ceme
   await expect(shown(page, 'Offline – 1 change waiting')).toBeVisible();
   await page.context().setOffline(false);
   await finish(page);
+  await expect(page.getByRole('img', { name: '79 available' })).toBeVisible();
   const ledger = await cemetery.read();
   expect(ledger.sections).toMatchObject([{ name: 'East', rows: 8 }]);
   expect(plotAt(ledger, at(8, 2))?.status).toBe('occupied');

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { answer, button, enter, openTab, shown } from './support/app';
+import { fillBurial } from './support/burial';
 import type { RemoteCemetery } from './support/person';
 import { expect, expectAccessible, test } from './support/test';
 
@@ -69,9 +70,16 @@ test('an edit shows only after publishing again @acceptance-9', async ({
     /Ida Müller.*1912.*North, row 2, plot 3/,
   );
 
-  await cemetery.save([{ entity: 'burial', id, set: { fullName: 'Ada Müller' } }]);
+  await page.goto(`/burial/${id}`);
+  await button(page, 'Edit').click();
+  await fillBurial(page, { name: 'Ada Müller' });
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await cemetery.read()).live('burial', id)?.fullName)
+    .toBe('Ada Müller');
   await visitor.reload();
   await expect(visitor.getByRole('article')).toContainText('Ida Müller');
+  await page.goto('/public-page');
   await publish(page);
   await visitor.reload();
   await expect(visitor.getByRole('article')).toContainText('Ada Müller');
@@ -117,4 +125,23 @@ test('no owner or price shows, and a photo only when flagged @acceptance-10', as
   expect(await visitor.content()).not.toMatch(/Holder|9,?876\b/);
   expect([...origins]).toEqual([server.url]);
   await expectAccessible(visitor);
+});
+
+test('publishing waits for changes that have not been sent', async ({ page, cemetery }) => {
+  const id = await cemetery.addBurial({ fullName: 'Ida Moss' });
+  await enter(page, cemetery);
+  await page.context().route('**/ops', (route) => route.abort());
+  await page.goto(`/burial/${id}`);
+  await button(page, 'Edit').click();
+  await fillBurial(page, { name: 'Ada Moss' });
+  await button(page, 'Save').click();
+  await shown(page, 'Offline – 1 change waiting').waitFor();
+  await page.goto('/public-page');
+  await button(page, 'Publish').click();
+  await expect(shown(page, 'Nothing was published')).toBeVisible();
+
+  await page.context().unroute('**/ops');
+  await publish(page);
+  await search(page, await shown(page, /^http.*\/public\//).innerText(), 'moss');
+  await expect(page.getByRole('article')).toContainText('Ada Moss');
 });

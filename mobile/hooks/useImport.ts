@@ -10,17 +10,13 @@ import type { Proposal } from '@cemetery/core/ops/op';
 import { undoOf } from '@cemetery/core/ops/undo';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
+import { repaint } from '@/lib/repaint';
 import { ImportRepository, type PickedSheet } from '@/repositories/importRepository';
 import { useCemetery } from './useLedger';
 import { useSave } from './useSave';
 
 export function usePickSheet(): UseMutationResult<PickedSheet | null, Error, void> {
   return useMutation({ mutationFn: ImportRepository.pickSheet, gcTime: 0 });
-}
-
-/** Lets the screen say that it is working before the work holds up the thread. */
-export function afterPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 }
 
 export interface ImportRun {
@@ -49,7 +45,7 @@ export function useImportRun(): ImportRun {
     busy.current = true;
     setWorking(words);
     try {
-      await afterPaint();
+      await repaint();
       return await work();
     } finally {
       busy.current = false;

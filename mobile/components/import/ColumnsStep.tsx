@@ -16,9 +16,9 @@ import { Picker } from '@/components/ui/Picker';
 import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { afterPaint } from '@/hooks/useImport';
 import { useLedger } from '@/hooks/useLedger';
 import { tell } from '@/lib/dialogs';
+import { repaint } from '@/lib/repaint';
 import type { PickedSheet } from '@/repositories/importRepository';
 
 const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(([value, label]) => ({
@@ -63,7 +63,7 @@ export function ColumnsStep({
       );
     } else {
       setReading(true);
-      await afterPaint();
+      await repaint();
       onNext({ roles, order: order ?? 'month-first', section: oneLine(section) });
     }
   };

@@ -47,7 +47,7 @@ article a{display:table;margin-top:8px}
 img{display:block;max-width:100%;max-height:240px;border-radius:12px}
 svg{max-width:100%;height:auto;font-size:16px;text-anchor:middle;fill:${umber}}
 svg path{fill:none;stroke:${linen};stroke-width:24;stroke-dasharray:24 4}
-svg .p{stroke:${edge};stroke-width:28;stroke-dasharray:none}
+svg .p{stroke:${bar};stroke-width:28;stroke-dasharray:none}
 svg .t{stroke:${olive};stroke-width:14;stroke-linecap:round;stroke-dasharray:0 28;stroke-dashoffset:-12}
 svg rect{fill:${moss}}
 svg circle{fill:${card}}
