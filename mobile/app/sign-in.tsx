@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SignInForm } from '@/components/account/SignInForm';
 import { SampleButton } from '@/components/cemetery/SampleButton';
+import { InvitedButton } from '@/components/team/InvitedButton';
 import { Button } from '@/components/ui/Button';
 import { useLastServerAddress, useSession } from '@/hooks/useSession';
 import { goBack, goHome } from '@/lib/navigation';
@@ -13,6 +14,7 @@ export default function SignIn(): ReactElement | null {
   if (serverAddress === undefined) return null;
   return (
     <SignInForm serverAddress={serverAddress} onSignedIn={() => goHome(next)}>
+      <InvitedButton />
       {session ? <Button label="Not now" kind="plain" onPress={goBack} /> : <SampleButton />}
     </SignInForm>
   );

@@ -1,15 +1,15 @@
 import type { Copy } from '@cemetery/core/store/copies';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { messageOf, tell } from '@/lib/dialogs';
+import { goHome } from '@/lib/navigation';
 import {
+  CEMETERIES_KEY,
   CemeteryRepository,
   currentCemetery,
   type OpenCemetery,
 } from '@/repositories/cemeteryRepository';
 import { useSession } from './useSession';
 import { useSignal } from './useSignal';
-
-const KEY = 'cemeteries';
 
 export function useShownCemetery(): OpenCemetery | null {
   return useSignal(currentCemetery);
@@ -29,12 +29,12 @@ export function useCemeteryList(): CemeteryList {
   const userId = useSession()?.user.id;
   const shownId = useShownCemetery()?.replica.copy.id;
   const local = useQuery({
-    queryKey: [KEY, 'device', userId, shownId],
+    queryKey: [CEMETERIES_KEY, 'device', userId, shownId],
     queryFn: CemeteryRepository.list,
     gcTime: 0,
   });
   const remote = useQuery({
-    queryKey: [KEY, 'server', userId, shownId],
+    queryKey: [CEMETERIES_KEY, 'server', userId, shownId],
     queryFn: () => CemeteryRepository.refreshList().then(CemeteryRepository.list),
     enabled: userId !== undefined,
     gcTime: 0,
@@ -57,6 +57,14 @@ export function useShowCemetery(): UseMutationResult<void, Error, Copy | 'sample
 
 export function useLeaveCemetery(): UseMutationResult<void, Error, void> {
   return useMutation({ mutationFn: CemeteryRepository.leave });
+}
+
+export function useResetSample(): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: CemeteryRepository.resetSample,
+    onSuccess: () => goHome(),
+    onError: (error) => void tell('The sample could not be reset', messageOf(error)),
+  });
 }
 
 export function useCreateCemetery(): UseMutationResult<

@@ -1,10 +1,12 @@
-import { countOf } from '@cemetery/core/text/phrases';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { confirm } from '@/lib/dialogs';
+import { placing } from '@/lib/placing';
 import { queryClient } from '@/lib/queryClient';
 import { currentSession, type Session } from '@/lib/session';
+import { currentToast } from '@/lib/toasts';
 import { AccountRepository, type Credentials } from '@/repositories/accountRepository';
 import { CemeteryRepository, currentCemetery } from '@/repositories/cemeteryRepository';
+import { SyncRepository } from '@/repositories/syncRepository';
 import { useSignal } from './useSignal';
 import { START_UP_KEY } from './useStartUp';
 
@@ -16,39 +18,44 @@ export function useLastServerAddress(): string | undefined {
   return useQuery({
     queryKey: ['server-address'],
     queryFn: AccountRepository.lastServerAddress,
+    meta: { needsNoAccount: true },
     gcTime: 0,
   }).data;
 }
 
-/** Drops whatever was on screen or cached for the account before. */
+/** Drops whatever was on screen or cached for the account before, its Undo button included. */
 export function forgetAccount(): void {
   currentCemetery.set(null);
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== START_UP_KEY });
+  currentToast.set(null);
+  placing.set(null);
+  queryClient.removeQueries({
+    predicate: ({ queryKey, meta }) => queryKey[0] !== START_UP_KEY && !meta?.needsNoAccount,
+  });
+}
+
+/** Call once a new session is stored. */
+export function takeUpAccount(): Promise<void> {
+  forgetAccount();
+  return CemeteryRepository.resume();
 }
 
 export function useSignIn(): UseMutationResult<void, Error, Credentials> {
   return useMutation({
-    mutationFn: async (credentials: Credentials) => {
-      await AccountRepository.signIn(credentials);
-      forgetAccount();
-      await CemeteryRepository.resume();
-    },
+    mutationFn: (credentials: Credentials) =>
+      AccountRepository.signIn(credentials).then(takeUpAccount),
   });
 }
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
-      const waiting = (await CemeteryRepository.list()).reduce(
-        (sum, copy) => sum + copy.waiting,
-        0,
-      );
+      const unsent = await SyncRepository.unsent();
       const goAhead =
-        waiting === 0 ||
+        !unsent ||
         (await confirm({
-          title: `${countOf(waiting, 'change')} not sent yet`,
+          title: `${unsent} not sent yet`,
           message:
-            'They are only on this device. They will stay here, and be sent when you next sign in on it.',
+            'What has not been sent is only on this device. It will stay here, and be sent when you next sign in on it.',
           action: 'Sign out anyway',
           dismiss: 'Stay signed in',
           danger: true,

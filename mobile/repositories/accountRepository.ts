@@ -1,5 +1,15 @@
-import { signInReplySchema } from '@cemetery/core/sync/protocol';
-import { z } from 'zod';
+import {
+  changePassword,
+  deleteAccount,
+  forgotPassword,
+  login,
+  logout,
+  register,
+  resetPassword,
+} from '@cemetery/core/api/accounts';
+import { call } from '@cemetery/core/api/endpoint';
+import type { SignInReply } from '@cemetery/core/sync/protocol';
+import type { z } from 'zod';
 import { anonymousApi, api } from '@/lib/api';
 import { currentSession, storeSession } from '@/lib/session';
 import { deviceMemos } from '@/services/database';
@@ -15,28 +25,53 @@ export interface Credentials {
   name?: string;
 }
 
+export type PasswordChange = z.input<typeof changePassword.request>;
+export type ResetRequest = z.input<typeof forgotPassword.request> & { serverAddress: string };
+export type PasswordReset = z.input<typeof resetPassword.request> & { serverAddress: string };
+
+async function beginSession(serverAddress: string, reply: SignInReply): Promise<void> {
+  await deviceMemos.write(ADDRESS_MEMO, serverAddress);
+  await storeSession({ ...reply, serverAddress });
+}
+
 export const AccountRepository = {
   async lastServerAddress(): Promise<string> {
     return (await deviceMemos.read<string>(ADDRESS_MEMO)) ?? defaultServerAddress();
   },
 
-  async signIn({ serverAddress, ...data }: Credentials): Promise<void> {
-    const url = data.name === undefined ? '/auth/login' : '/auth/register';
-    const reply = await anonymousApi(serverAddress).request(signInReplySchema, {
-      method: 'POST',
-      url,
-      data,
-    });
-    await deviceMemos.write(ADDRESS_MEMO, serverAddress);
-    await storeSession({ ...reply, serverAddress });
+  async signIn({ serverAddress, name, ...credentials }: Credentials): Promise<void> {
+    const client = anonymousApi(serverAddress);
+    const reply = await (name === undefined
+      ? call(client, login, credentials)
+      : call(client, register, { name, ...credentials }));
+    await beginSession(serverAddress, reply);
   },
 
   /** Works offline. The account's records and unsent changes stay on the device, for it alone. */
   async signOut(): Promise<void> {
-    const data = { refreshToken: currentSession.get()?.refreshToken };
-    await api()
-      .request(z.unknown(), { method: 'POST', url: '/auth/logout', data, timeout: 3000 })
-      .catch(() => undefined);
+    const session = currentSession.get();
+    if (!session) return;
+    await storeSession(null);
+    const { serverAddress, refreshToken } = session;
+    call(anonymousApi(serverAddress), logout, { refreshToken }).catch(() => undefined);
+  },
+
+  changePassword: (passwords: PasswordChange): Promise<unknown> =>
+    call(api(), changePassword, passwords),
+
+  requestReset: ({ serverAddress, email }: ResetRequest): Promise<{ canMail: boolean }> =>
+    call(anonymousApi(serverAddress), forgotPassword, { email }),
+
+  /** Signs in too. */
+  async resetPassword({ serverAddress, ...reset }: PasswordReset): Promise<void> {
+    await beginSession(
+      serverAddress,
+      await call(anonymousApi(serverAddress), resetPassword, reset),
+    );
+  },
+
+  async deleteAccount(password: string): Promise<void> {
+    await call(api(), deleteAccount, { password });
     await storeSession(null);
   },
 };

@@ -9,15 +9,18 @@ import {
 } from '@cemetery/core/store/copies';
 import { Memos } from '@cemetery/core/store/memos';
 import { SqlReplicaStore } from '@cemetery/core/store/sqlReplicaStore';
-import { cemeteryListSchema } from '@cemetery/core/sync/protocol';
+import { cemeteryListSchema, type CemeterySummary } from '@cemetery/core/sync/protocol';
 import { Replica } from '@cemetery/core/sync/replica';
 import { api } from '@/lib/api';
+import { queryClient } from '@/lib/queryClient';
 import { accountOf, currentSession } from '@/lib/session';
 import { Signal } from '@/lib/signal';
 import { database, deviceMemos } from '@/services/database';
 import { PhotoFolder } from '@/services/photoFolder';
 
 const SAMPLE_SEED = 1887;
+
+export const CEMETERIES_KEY = 'cemeteries';
 
 export interface OpenCemetery {
   replica: Replica;
@@ -63,6 +66,12 @@ async function list(): Promise<(Copy & { waiting: number })[]> {
   return currentSession.get() ? listCopies(database, account()) : [];
 }
 
+async function erase(copyId: number): Promise<void> {
+  await new PhotoFolder(copyId).wipe();
+  await wipeCopy(database, copyId);
+  opened.delete(copyId);
+}
+
 export const CemeteryRepository = {
   open,
   show,
@@ -103,6 +112,15 @@ export const CemeteryRepository = {
     await show(copy);
   },
 
+  async showJoined(cemetery: CemeterySummary): Promise<void> {
+    await show(await ensureCopy(database, account(), cemetery));
+  },
+
+  async resetSample(): Promise<void> {
+    for (const { id } of await listCopies(database, SAMPLE_ACCOUNT)) await erase(id);
+    await CemeteryRepository.showSample();
+  },
+
   async showSample(): Promise<void> {
     const ledger = generateCemetery(SAMPLE_SEED, SAMPLE_SHAPE);
     const copy = await ensureCopy(database, SAMPLE_ACCOUNT, { ...ledger.cemetery, role: 'keeper' });
@@ -117,8 +135,8 @@ export const CemeteryRepository = {
 
   async wipe(copyId: number): Promise<void> {
     if (currentCemetery.get()?.replica.copy.id === copyId) currentCemetery.set(null);
-    await new PhotoFolder(copyId).wipe();
-    await wipeCopy(database, copyId);
-    opened.delete(copyId);
+    await erase(copyId);
+    // The list may have been read while the copy was still there.
+    void queryClient.resetQueries({ queryKey: [CEMETERIES_KEY] });
   },
 };

@@ -1,8 +1,9 @@
 import { plotsAt, type Plot } from '../grid/plots';
+import type { Draft } from '../ops/draft';
 import type { Ledger } from '../records/ledger';
 import { deedTitle } from '../records/names';
 import { countOf, listInWords } from '../text/phrases';
-import { fitsCapacity } from './capacity';
+import { BURIALS_ALLOWED, fitsCapacity } from './capacity';
 
 /** Something that two phones' saves left behind, which a person has to settle. */
 export interface Concern {
@@ -25,10 +26,14 @@ function plotConcerns(ledger: Ledger, { id, label, capacity, burials, ownerIds }
   const concerns: Concern[] = [];
   if (!fitsCapacity(capacity, burials)) {
     const names = listInWords(burials.map((burial) => burial.fullName));
+    const fault =
+      burials.length > BURIALS_ALLOWED[capacity]
+        ? `is over capacity: a ${capacity} plot with ${countOf(burials.length, 'burial')}`
+        : 'is a cremation plot but holds a casket';
     concerns.push(
       concern(
         'capacity',
-        `${label} is over capacity: a ${capacity} plot with ${countOf(burials.length, 'burial')} (${names}). Change its capacity, or move or delete a burial.`,
+        `${label} ${fault} (${names}). Change its capacity, or move or delete a burial.`,
       ),
     );
   }
@@ -67,4 +72,10 @@ function findConcerns(ledger: Ledger): Concern[] {
 
 export function concernsOf(ledger: Ledger): Concern[] {
   return ledger.derive(findConcerns, ['section', 'cell', 'burial', 'owner', 'notice']);
+}
+
+/** The save that takes a notice off everyone's list. */
+export function tickOff(noticeId: string): Draft {
+  const set = { deletedAt: new Date().toISOString() };
+  return { title: 'Tick off a notice', edits: [{ entity: 'notice', id: noticeId, set }] };
 }

@@ -19,6 +19,8 @@ import { WelcomeCard } from './WelcomeCard';
 
 interface Props {
   serverAddress: string;
+  /** The address that an invitation went to. The server is then the invitation's, and can't be changed. */
+  invited?: string;
   /** Above the fields. */
   intro?: ReactNode;
   /** Under the buttons. */
@@ -26,12 +28,20 @@ interface Props {
   onSignedIn(): void;
 }
 
-export function SignInForm({ serverAddress, intro, children, onSignedIn }: Props): ReactElement {
+export function SignInForm({
+  serverAddress,
+  invited,
+  intro,
+  children,
+  onSignedIn,
+}: Props): ReactElement {
   const [creating, setCreating] = useState(false);
   const [choosingServer, setChoosingServer] = useState(!serverAddress);
   const signIn = useSignIn();
+  const session = useSession();
+  const email = invited ?? session?.user.email ?? '';
   const form = useForm({
-    initialValues: { name: '', email: useSession()?.user.email ?? '', password: '', serverAddress },
+    initialValues: { name: '', email, password: '', serverAddress },
     schema: (creating ? registrationSchema : loginSchema).extend({
       serverAddress: serverAddressField,
     }),
@@ -78,10 +88,21 @@ export function SignInForm({ serverAddress, intro, children, onSignedIn }: Props
         onPress={switchMode}
       />
       {!creating && (
-        <Button label="Forgot your password?" kind="plain" onPress={() => router.push('/forgot')} />
+        <Button
+          label="Forgot your password?"
+          kind="plain"
+          onPress={() =>
+            router.push({ pathname: '/forgot', params: { server: form.values.serverAddress } })
+          }
+        />
       )}
       {children}
-      {!choosingServer && (
+      {invited !== undefined && (
+        <Text variant="small" tone="bark" className="text-center">
+          Server: {serverAddress}
+        </Text>
+      )}
+      {!choosingServer && invited === undefined && (
         <Touchable className="justify-center" onPress={() => setChoosingServer(true)}>
           <Text variant="small" tone="bark" className="text-center">
             Server: {serverAddress} ·{' '}

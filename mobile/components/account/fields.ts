@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { defaultServerAddress } from '@/services/serverAddress';
 
 const LOCAL_HOST = /^(localhost|[\d.]+|[^.:/]+\.local)(:|\/|$)/i;
 
@@ -18,6 +19,11 @@ export const serverAddressField = z
       error: 'Enter the server’s address, such as records.example.org.',
     }),
   );
+
+/** The server that a link's `?server=` names, or else the one that the app came from. */
+export function linkServer(named: string | undefined): string {
+  return serverAddressField.safeParse(named ?? defaultServerAddress()).data ?? '';
+}
 
 export const EMAIL_INPUT = {
   label: 'E-mail',

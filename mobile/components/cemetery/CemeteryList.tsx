@@ -3,6 +3,7 @@ import { countOf } from '@cemetery/core/text/phrases';
 import { Redirect, router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { Page } from '@/components/shell/Page';
+import { InvitedButton } from '@/components/team/InvitedButton';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -65,6 +66,7 @@ export function CemeteryList({ wanted, next }: Props): ReactElement {
         </>
       )}
       <Button label="Create a cemetery" icon="add" onPress={() => router.push('/create')} />
+      <InvitedButton />
       <SampleButton />
     </Page>
   );

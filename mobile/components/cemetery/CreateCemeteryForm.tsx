@@ -2,6 +2,7 @@ import { FIELD_SCHEMAS } from '@cemetery/core/records/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/shell/Page';
+import { InvitedButton } from '@/components/team/InvitedButton';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
@@ -54,6 +55,7 @@ export function CreateCemeteryForm(): ReactElement {
         {create.error && <Callout problem>{create.error.message}</Callout>}
       </Card>
       <Button label="Create cemetery" busy={create.isPending} onPress={form.submit} />
+      <InvitedButton />
       <SampleButton />
     </Page>
   );

@@ -1,0 +1,1 @@
+export { PasteLinkForm as default } from '@/components/team/PasteLinkForm';

@@ -1,0 +1,20 @@
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { HistoryRepository, type HistoryPage } from '@/repositories/historyRepository';
+import { useCemetery } from './useLedger';
+
+export function useHistory(
+  recordIds?: string[],
+): UseInfiniteQueryResult<InfiniteData<HistoryPage>> {
+  const cemetery = useCemetery();
+  return useInfiniteQuery({
+    queryKey: ['history', cemetery.replica.copy.id, recordIds],
+    queryFn: ({ pageParam }) => HistoryRepository.page(cemetery, recordIds, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    gcTime: 0,
+  });
+}
