@@ -1,8 +1,7 @@
 import { plotAt, plotsOfOwner } from '@cemetery/core/grid/plots';
 import type { Ledger } from '@cemetery/core/records/ledger';
-import { describeBurial, describeDeed, dotted } from '@cemetery/core/search/describe';
+import { describeBurial, describeDeed, dotted, summarise } from '@cemetery/core/search/describe';
 import { prepareSearch, search, type Hit } from '@cemetery/core/search/search';
-import { countOf } from '@cemetery/core/text/phrases';
 import { router } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
@@ -48,16 +47,6 @@ const ICONS = {
   deed: 'document-text-outline',
   plot: 'grid-outline',
 } as const;
-
-function summaryOf(hits: readonly Hit[]): string {
-  const counts = { burial: 0, deed: 0, plot: 0 };
-  for (const { kind } of hits) counts[kind] += 1;
-  return dotted(
-    counts.burial > 0 ? countOf(counts.burial, 'burial') : 'No burials found',
-    counts.plot > 0 && countOf(counts.plot, 'empty plot'),
-    counts.deed > 0 && countOf(counts.deed, 'deed'),
-  );
-}
 
 function Invitation(): ReactElement {
   const { addUnplaced, locked } = useBurialActions();
@@ -107,7 +96,7 @@ function SearchList(): ReactElement {
       onFilter={setTyped}
       above={
         <Text variant="small" tone="bark" aria-live="polite" testID="search-summary">
-          {hits.length > 0 ? summaryOf(hits) : ' '}
+          {hits.length > 0 ? summarise(hits) : ' '}
         </Text>
       }
       data={hits}
