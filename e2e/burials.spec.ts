@@ -38,7 +38,7 @@ test('a burial with a death year turns its plot grey and is found by the year @a
 
   await openTab(page, 'Search');
   await field(page, 'Search').fill('1912');
-  await expect(button(page, 'Amos Whitlock died 1912 · North–A–1')).toBeVisible();
+  await expect(button(page, 'Amos Whitlock died 1912 North–A–1')).toBeVisible();
   await expect.poll(async () => (await burialsOf(cemetery))[0]?.death).toEqual({ year: 1912 });
 });
 

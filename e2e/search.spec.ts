@@ -20,7 +20,7 @@ test('a search result opens the map on its plot with the sheet showing @acceptan
   await field(page, 'Search').pressSequentially('smith');
   await expect(shown(page, '1 burial')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'John Smith 1841 – 1912 · East–30–25').click();
+  await button(page, 'John Smith 1841 – 1912 East–30–25').click();
 
   await expect(plotSheet(page)).toContainText('East–30–25');
   await expect(plotSheet(page)).toContainText('John Smith');
@@ -46,6 +46,6 @@ test('deed holders and unplaced burials are found, and no match says so', async 
   await expect(button(page, 'Place on the map')).toBeVisible();
   await button(page, 'Back').click();
   await field(page, 'Search').fill('whitlock, ed');
-  await button(page, 'Edwin Whitlock Deed 41 · North–2–2').click();
+  await button(page, 'Edwin Whitlock Deed 41 North–2–2').click();
   await expect(plotSheet(page)).toContainText('North–2–2');
 });

@@ -3,11 +3,10 @@ import type { Ledger } from '../records/ledger';
 import type { Owner } from '../records/types';
 import { findPlots } from '../search/places';
 import { sortedIndex } from '../search/sortedIndex';
-import { closedUp, matches, queryOf, searchable } from '../search/words';
+import { closedUp, matches, naturalKey, queryOf, searchable } from '../search/words';
 import { cellsOfPlot } from '../grid/plots';
 import { fold } from '../text/fold';
 import { surnameOf } from '../text/surname';
-import { naturalKey } from './numbers';
 
 interface IndexedDeed {
   record: Owner;

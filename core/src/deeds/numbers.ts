@@ -1,16 +1,8 @@
 import type { Ledger } from '../records/ledger';
 import type { Owner } from '../records/types';
-import { fold } from '../text/fold';
+import { naturalKey } from '../search/words';
 
 const LAST_FIGURES = /\d{1,15}(?=\D*$)/;
-
-/** Sorts "9" before "10", and is the same for "A-007" and "a 7". */
-export function naturalKey(deedNumber: string): string {
-  return fold(deedNumber).replace(
-    / ?(\d+) ?/g,
-    (_, digits: string) => `${digits.padStart(16, '0')} `,
-  );
-}
 
 interface Numbers {
   byKey: Map<string, Owner[]>;

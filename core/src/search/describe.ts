@@ -9,21 +9,24 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
   return parts.filter(Boolean).join(' · ');
 }
 
-/** "1841 – 1912 · North–B–2", for under a name in a list. */
+/** The label of a burial's plot, or what is known of its place. */
+export function placeOf(ledger: Ledger, { cellId, locationNote }: Burial): string {
+  if (cellId) return plotLabel(ledger, cellId);
+  return locationNote ? `Unplaced (${locationNote})` : 'Unplaced';
+}
+
+/** "1841 – 1912 · North–B–2". */
 export function describeBurial(ledger: Ledger, burial: Burial): string {
-  const { cellId, locationNote } = burial;
-  const unplaced = locationNote ? `Unplaced (${locationNote})` : 'Unplaced';
-  return dotted(formatLifespan(burial), cellId ? plotLabel(ledger, cellId) : unplaced);
+  return dotted(formatLifespan(burial), placeOf(ledger, burial));
 }
 
 export function deedName({ deedNumber }: Owner): string {
   return deedNumber ? `Deed ${deedNumber}` : 'Deed with no number';
 }
 
-/** "Deed 41 · North–B–2 and North–B–4". */
-export function describeDeed(ledger: Ledger, owner: Owner): string {
+export function plotsHeld(ledger: Ledger, owner: Owner): string {
   const labels = plotsOfOwner(ledger, owner.id).map(({ label }) => label);
-  return dotted(deedName(owner), listInWords(labels, 3) || 'no plots');
+  return listInWords(labels, 2) || 'No plots';
 }
 
 /** "12 burials · 3 deeds". */

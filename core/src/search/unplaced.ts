@@ -1,8 +1,8 @@
 import type { Ledger } from '../records/ledger';
 import type { Burial } from '../records/types';
-import { inWalkingOrder } from '../reports/burialOrder';
-import { fold } from '../text/fold';
-import { matches, queryOf, searchable } from './words';
+import { inSurnameOrder } from '../reports/burialOrder';
+import { compareText } from '../text/fold';
+import { matches, naturalKey, queryOf, searchable } from './words';
 
 export interface UnplacedGroup {
   /** Empty for those that have none. */
@@ -11,9 +11,9 @@ export interface UnplacedGroup {
 }
 
 function describeUnplaced(ledger: Ledger): { burial: Burial; place: string; text: string }[] {
-  return inWalkingOrder(ledger, ledger.unplacedBurials()).map((burial) => ({
+  return inSurnameOrder(ledger.unplacedBurials()).map((burial) => ({
     burial,
-    place: fold(burial.locationNote),
+    place: naturalKey(burial.locationNote),
     text: searchable(`${burial.fullName} ${burial.otherNames} ${burial.locationNote}`),
   }));
 }
@@ -27,6 +27,7 @@ export function unplacedGroups(ledger: Ledger, filter: string): UnplacedGroup[] 
     if (!groups.has(place)) groups.set(place, { note: place && burial.locationNote, burials: [] });
     groups.get(place)?.burials.push(burial);
   }
-  const all = [...groups.values()];
-  return [...all.filter(({ note }) => note), ...all.filter(({ note }) => !note)];
+  return [...groups]
+    .sort(([a], [b]) => Number(!a) - Number(!b) || compareText(a, b))
+    .map(([, group]) => group);
 }

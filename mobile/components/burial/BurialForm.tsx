@@ -2,11 +2,10 @@ import type { BurialEntry, BurialFields as Fields } from '@cemetery/core/actions
 import { plotAt } from '@cemetery/core/grid/plots';
 import type { Burial } from '@cemetery/core/records/types';
 import { listInWords } from '@cemetery/core/text/phrases';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useBurialForm } from '@/hooks/useBurialForm';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -21,8 +20,8 @@ interface Props {
   memoKey: string;
   /** Typing kept from an earlier visit. */
   typed?: Partial<BurialEntry>;
-  /** Said above the form. */
-  notice?: string;
+  /** Stands above the form. */
+  notice?: ReactNode;
   onDiscard(): void;
   /** Goes on to the next burial. Only for new ones. */
   onNext?(last: Pick<Fields, 'cellId' | 'locationNote'>): void;
@@ -61,16 +60,6 @@ export function BurialForm({ title, notice, onDiscard, onNext, ...options }: Pro
   return (
     <Screen
       title={title}
-      actions={
-        onNext &&
-        plot && (
-          <IconButton
-            icon="play-skip-forward-outline"
-            label="Skip to the next plot"
-            onPress={() => onNext(values)}
-          />
-        )
-      }
       footer={
         <>
           {onNext && (
@@ -91,7 +80,7 @@ export function BurialForm({ title, notice, onDiscard, onNext, ...options }: Pro
           <Button label="Discard it" kind="secondary" onPress={discard} />
         </>
       )}
-      {notice && <Callout>{notice}</Callout>}
+      {notice}
       {values.cellId && !plot && (
         <Callout problem>That ground is no longer a plot, so the burial will be unplaced.</Callout>
       )}

@@ -1,6 +1,7 @@
 import type { Burial } from '@cemetery/core/records/types';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
+import { Callout } from '@/components/ui/Callout';
 import type { KeptBurial } from '@/hooks/useBurialForm';
 import { useKeptForm } from '@/hooks/useKeptForm';
 import { goBack } from '@/lib/navigation';
@@ -19,9 +20,11 @@ export function EditBurial({ burial }: { burial: Burial }): ReactElement {
       memoKey={memoKey}
       typed={kept?.typed}
       notice={
-        burial.deletedAt
-          ? 'This burial has been deleted. Your changes will be there if it is restored.'
-          : undefined
+        burial.deletedAt !== null && (
+          <Callout>
+            This burial has been deleted. Your changes will be there if it is restored.
+          </Callout>
+        )
       }
       onDiscard={goBack}
     />

@@ -5,7 +5,10 @@ import { newId, positionOf } from '@cemetery/core/ids';
 import { makeRecord } from '@cemetery/core/records/blank';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import type { KeptBurial } from '@/hooks/useBurialForm';
 import { useKeptForm } from '@/hooks/useKeptForm';
 import { useCemetery } from '@/hooks/useLedger';
@@ -19,7 +22,8 @@ interface Turn {
   id: string;
   cellId: string | null;
   locationNote: string;
-  notice?: string;
+  /** Leads in to the plot's label, which the last save's message hides in the header. */
+  arrival?: string;
 }
 
 function Blank({ turn, onTurn }: { turn: Turn; onTurn(turn: Turn): void }): ReactElement {
@@ -29,7 +33,8 @@ function Blank({ turn, onTurn }: { turn: Turn; onTurn(turn: Turn): void }): Reac
   const [memoKey] = useState(`new-burial:${cellId ? plotIdOf(ledger, cellId) : 'unplaced'}`);
   const kept = useKeptForm<KeptBurial>(memoKey);
   const [resumed, setResumed] = useState<KeptBurial | null>();
-  const title = `New burial · ${cellId ? plotLabel(ledger, cellId) : 'unplaced'}`;
+  const label = cellId ? plotLabel(ledger, cellId) : 'unplaced';
+  const title = `New burial · ${label}`;
 
   // Typing whose burial exists was saved just before the app stopped.
   if (kept !== undefined && resumed === undefined)
@@ -44,11 +49,9 @@ function Blank({ turn, onTurn }: { turn: Turn; onTurn(turn: Turn): void }): Reac
       return void tell('End of the section', 'That was its last plot.');
     }
     const wrapped = positionOf(next).row !== positionOf(last.cellId).row;
-    const notice = wrapped
-      ? 'That row is finished. This is the first plot of the next.'
-      : undefined;
+    const arrival = wrapped ? 'That row is finished. Now at' : 'Now at';
     router.setParams({ cell: next });
-    onTurn({ id: newId(), cellId: next, locationNote: '', notice });
+    onTurn({ id: newId(), cellId: next, locationNote: '', arrival });
   }
 
   return (
@@ -57,7 +60,23 @@ function Blank({ turn, onTurn }: { turn: Turn; onTurn(turn: Turn): void }): Reac
       burial={makeRecord('burial', resumed?.id ?? turn.id, { cellId, locationNote })}
       memoKey={memoKey}
       typed={resumed?.typed}
-      notice={turn.notice}
+      notice={
+        turn.arrival !== undefined && (
+          <View className="flex-row items-center gap-2 pl-1">
+            <Text
+              variant="strong"
+              className="flex-1"
+              aria-live="polite"
+            >{`${turn.arrival} ${label}`}</Text>
+            <Button
+              label="Skip"
+              aria-label="Skip to the next plot"
+              kind="secondary"
+              onPress={() => goOn(turn)}
+            />
+          </View>
+        )
+      }
       onDiscard={() => onTurn({ ...turn, id: newId() })}
       onNext={goOn}
     />

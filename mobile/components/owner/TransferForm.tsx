@@ -3,6 +3,7 @@ import type { Owner } from '@cemetery/core/records/types';
 import { dotted } from '@cemetery/core/search/describe';
 import { listInWords } from '@cemetery/core/text/phrases';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { ListCard } from '@/components/import/ListCard';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { useCemetery } from '@/hooks/useLedger';
@@ -17,19 +18,21 @@ export function TransferForm({ deed }: { deed: Owner }): ReactElement {
 
   function draw({ id, label, burials }: Plot): ReactElement {
     return (
-      <Checkbox
-        label={dotted(
-          label,
-          listInWords(
-            burials.map(({ fullName }) => fullName),
-            2,
-          ),
-        )}
-        checked={chosen.includes(id)}
-        onChange={(ticked) =>
-          setChosen(ticked ? [...chosen, id].sort() : chosen.filter((other) => other !== id))
-        }
-      />
+      <View className="-my-1.5">
+        <Checkbox
+          label={dotted(
+            label,
+            listInWords(
+              burials.map(({ fullName }) => fullName),
+              2,
+            ),
+          )}
+          checked={chosen.includes(id)}
+          onChange={(ticked) =>
+            setChosen(ticked ? [...chosen, id].sort() : chosen.filter((other) => other !== id))
+          }
+        />
+      </View>
     );
   }
 

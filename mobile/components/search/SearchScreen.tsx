@@ -1,52 +1,17 @@
-import { plotAt, plotsOfOwner } from '@cemetery/core/grid/plots';
-import type { Ledger } from '@cemetery/core/records/ledger';
-import { describeBurial, describeDeed, dotted, summarise } from '@cemetery/core/search/describe';
+import { summarise } from '@cemetery/core/search/describe';
 import { prepareSearch, search, type Hit } from '@cemetery/core/search/search';
-import { router } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { RecordRow } from '@/components/ui/RecordRow';
 import { Text } from '@/components/ui/Text';
 import { useBurialActions } from '@/hooks/useBurialActions';
 import { useLedger } from '@/hooks/useLedger';
-import { showOnMap } from '@/lib/navigation';
-import { CardSlice } from './CardSlice';
 import { FilteredList } from './FilteredList';
+import { HitRow } from './HitRow';
 
 /** Long enough for the tab to be painted first. */
 const PREPARE_DELAY_MS = 30;
-
-function open(ledger: Ledger, hit: Hit): void {
-  Keyboard.dismiss();
-  if (hit.kind === 'plot') return showOnMap(hit.id);
-  const { id } = hit.record;
-  const cellId = hit.kind === 'burial' ? hit.record.cellId : plotsOfOwner(ledger, id)[0]?.id;
-  if (cellId) showOnMap(cellId);
-  else router.push(hit.kind === 'burial' ? `/burial/${id}` : `/owner/${id}`);
-}
-
-function wordsFor(ledger: Ledger, hit: Hit): { title: string; detail: string } {
-  if (hit.kind === 'plot') {
-    const { label = '', reference, status } = plotAt(ledger, hit.id) ?? {};
-    return { title: label, detail: dotted(`No burial, ${status}`, reference) };
-  }
-  if (hit.kind === 'deed')
-    return { title: hit.record.name, detail: describeDeed(ledger, hit.record) };
-  const { fullName, otherNames } = hit.record;
-  return {
-    title: otherNames ? `${fullName} (${otherNames})` : fullName,
-    detail: describeBurial(ledger, hit.record),
-  };
-}
-
-const ICONS = {
-  burial: 'person-outline',
-  deed: 'document-text-outline',
-  plot: 'grid-outline',
-} as const;
 
 function Invitation(): ReactElement {
   const { addUnplaced, locked } = useBurialActions();
@@ -76,15 +41,7 @@ function SearchList(): ReactElement {
   }, [ledger]);
 
   const renderItem = useCallback(
-    ({ item }: { item: Hit }) => (
-      <CardSlice>
-        <RecordRow
-          icon={ICONS[item.kind]}
-          {...wordsFor(ledger, item)}
-          onPress={() => open(ledger, item)}
-        />
-      </CardSlice>
-    ),
+    ({ item }: { item: Hit }) => <HitRow ledger={ledger} hit={item} />,
     [ledger],
   );
 
