@@ -60,7 +60,7 @@ export function HeadstonePhoto({ photoId }: { photoId: string }): ReactElement {
         {uri ? (
           <Image
             source={{ uri }}
-            alt="Headstone"
+            accessibilityLabel="Headstone"
             contentFit="contain"
             cachePolicy="memory"
             style={{ flex: 1 }}

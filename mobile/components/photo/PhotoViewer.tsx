@@ -54,7 +54,7 @@ export function PhotoViewer({ uri, onClose }: { uri: string; onClose(): void }):
             <Animated.View style={[{ flex: 1, pointerEvents: 'none' }, transformed]}>
               <Image
                 source={{ uri }}
-                alt="Headstone"
+                accessibilityLabel="Headstone"
                 contentFit="contain"
                 cachePolicy="memory"
                 allowDownscaling={false}
