@@ -304,7 +304,7 @@ test('unplaced burials are recorded, listed by note and placed as a group', asyn
 }) => {
   const at = await cemetery.addSection();
   await enter(page, cemetery);
-  await openTab(page, 'Search');
+  await button(page, '0 unplaced').click();
   await button(page, 'Record an unplaced burial').click();
   await fillBurial(page, { name: 'Amos Lind' });
   await field(page, 'Location note').fill('Lot 14');
@@ -313,8 +313,8 @@ test('unplaced burials are recorded, listed by note and placed as a group', asyn
   await fillBurial(page, { name: 'Clara Lind' });
   await button(page, 'Save').click();
 
-  await openTab(page, 'Map');
-  await button(page, /2 unplaced/i).click();
+  await button(page, 'Back').click();
+  await button(page, '2 unplaced').click();
   await expect(heading(page, 'Lot 14')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Place all 2 of Lot 14').click();

@@ -50,7 +50,10 @@ test.each([
   ['whitlock', ['deed of Edwin Whitlock']],
   ['41', ['deed of Edwin Whitlock']],
   ['.*(', []],
-  ['', []],
+  [
+    ' ',
+    ['Smith Adams', 'Ian McDonald', 'Anna Müller', 'Pat O’Brien', 'John Smith', 'Jan van der Berg'],
+  ],
 ])('“%s” finds %j', (typed, expected) => expect(found(ledger, typed)).toEqual(expected));
 
 test('after saves the results are those of a fresh start', () => {

@@ -14,7 +14,7 @@ import { changedFields } from '@cemetery/core/ops/draft';
 import type { Ledger } from '@cemetery/core/records/ledger';
 import type { Burial } from '@cemetery/core/records/types';
 import { describeBurial } from '@cemetery/core/search/describe';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { NUMERIC_ORDER } from '@/constants/locale';
 import { confirm } from '@/lib/dialogs';
 import { makeRoom } from '@/lib/makeRoom';
@@ -60,35 +60,46 @@ export function useBurialForm({
   const { replica } = useCemetery();
   const save = useSave();
   const [opened] = useState(() => burialEntryOf(replica.ledger, burial));
+  const saving = useRef(false);
   const [initialValues] = useState({ ...opened, ...typed });
 
-  async function store(entry: BurialEntry): Promise<void> {
+  async function store(entry: BurialEntry): Promise<boolean> {
     const { ledger } = replica;
     const { id } = burial;
     const stored = ledger.stored('burial', id);
     const fields = burialFieldsOf(entry, NUMERIC_ORDER);
     const changes = changedFields(burialFieldsOf(opened, NUMERIC_ORDER), fields);
-    if (!stored && !(await isNoTwin(ledger, fields))) return;
+    if (!stored && !(await isNoTwin(ledger, fields))) return false;
 
     const { cellId, remains } = stored ? { ...stored, ...changes } : fields;
     const plot = cellId ? plotAt(ledger, cellId) : undefined;
     const room = plot ? await makeRoom(plot, [{ id, remains }]) : [];
-    if (!room) return;
+    if (!room) return false;
     const others = [...room, ...photoEdits(ledger, entry.photo)];
     const draft = stored
       ? editBurial(stored, changes, others)
       : addBurial(ledger, id, fields, others);
     const place = plot && cellId ? ` in ${cellLabel(ledger, cellId)}` : ', unplaced';
-    if (!(await save(draft, { done: `Saved ${fields.fullName}${place}` }))) return;
+    if (!(await save(draft, { done: `Saved ${fields.fullName}${place}` }))) return false;
     forget();
     onSaved(fields);
+    return true;
   }
 
-  const form = useForm({ initialValues, schema, onSubmit: store });
+  const form = useForm({ initialValues, schema, onSubmit: async () => undefined });
   const kept = useMemo<KeptBurial | null>(() => {
     const changed = changedFields(opened, form.values);
     return Object.keys(changed).length > 0 ? { id: burial.id, typed: changed } : null;
   }, [burial.id, opened, form.values]);
   const forget = useKeepForm(memoKey, kept);
-  return [form, forget];
+
+  // Formik redraws every field several times as it submits, so it is only asked to show mistakes.
+  function submit(): void {
+    const entry = schema.safeParse(form.values).data;
+    if (!entry) return form.submit();
+    if (saving.current) return;
+    saving.current = true;
+    void store(entry).then((saved) => (saving.current = saved));
+  }
+  return [{ ...form, submit }, forget];
 }

@@ -34,11 +34,11 @@ export function prepareSearch(ledger: Ledger): void {
 
 /**
  * Burials in a plot that is named, then those whose surname matches, then the other matches, each
- * in order of surname; then deed holders.
+ * in order of surname; then deed holders. With nothing typed, every burial.
  */
-export function search(ledger: Ledger, typed: string): Hit[] {
+export function search(ledger: Ledger, typed: string): readonly Hit[] {
   const query = queryOf(typed);
-  if (query.starts.length === 0) return [];
+  if (query.starts.length === 0) return typed.trim() ? [] : burialIndex(ledger);
 
   const placed = new Set<Burial>();
   const byPlace = findPlots(ledger, typed).flatMap((id): Hit[] => {

@@ -4,7 +4,7 @@ import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useGuard } from '@/hooks/useAccess';
-import { useLedger } from '@/hooks/useLedger';
+import { useReplica } from '@/hooks/useLedger';
 
 /** Says before anything is typed that a cemetery over its plan's limits can take no new record. */
 export function AdditionGate({
@@ -14,7 +14,7 @@ export function AdditionGate({
   title: string;
   children: ReactElement;
 }): ReactElement {
-  const refusal = additionRefusal(useLedger());
+  const refusal = useReplica(({ ledger }) => additionRefusal(ledger));
   const guard = useGuard();
   if (!refusal) return children;
   return (

@@ -9,7 +9,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { useBurialForm } from '@/hooks/useBurialForm';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useLedger } from '@/hooks/useLedger';
+import { useCemetery } from '@/hooks/useLedger';
 import { confirm } from '@/lib/dialogs';
 import { goBack } from '@/lib/navigation';
 import { BurialFields } from './BurialFields';
@@ -28,7 +28,8 @@ interface Props {
 }
 
 export function BurialForm({ title, notice, onDiscard, onNext, ...options }: Props): ReactElement {
-  const ledger = useLedger();
+  // Not `useLedger`, which would redraw the whole form between its save and the map.
+  const { ledger } = useCemetery().replica;
   const wide = useIsWide();
   const afterSave = useRef<(fields: Fields) => void>(goBack);
   const [form, forget] = useBurialForm({

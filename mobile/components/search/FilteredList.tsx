@@ -3,6 +3,8 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { TextField } from '@/components/ui/TextField';
 
+/** Each keystroke redraws every line that is kept ready. */
+const DRAWN_AHEAD = 100;
 const FROM_THE_TOP = { disabled: true };
 
 interface Props<T> extends Pick<FlashListProps<T>, 'renderItem' | 'getItemType' | 'extraData'> {
@@ -61,6 +63,7 @@ export function FilteredList<T>({
         {/* It stays mounted while empty, since measuring itself anew would cost a frame. */}
         <FlashList
           ref={flashList}
+          drawDistance={DRAWN_AHEAD}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={FROM_THE_TOP}
           {...list}

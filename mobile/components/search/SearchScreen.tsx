@@ -2,34 +2,14 @@ import { summarise } from '@cemetery/core/search/describe';
 import { prepareSearch, search, type Hit } from '@cemetery/core/search/search';
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
-import { useBurialActions } from '@/hooks/useBurialActions';
 import { useLedger } from '@/hooks/useLedger';
 import { FilteredList } from './FilteredList';
 import { HitRow } from './HitRow';
 
 /** Long enough for the tab to be painted first. */
 const PREPARE_DELAY_MS = 30;
-
-function Invitation(): ReactElement {
-  const { addUnplaced, locked } = useBurialActions();
-  return (
-    <EmptyState
-      icon="search-outline"
-      title="Find a grave"
-      text="Type a name, a year, a plot or its number in the old ledger, or a deed holder."
-    >
-      <Button
-        label="Record an unplaced burial"
-        kind="secondary"
-        locked={locked}
-        onPress={addUnplaced}
-      />
-    </EmptyState>
-  );
-}
 
 function SearchList(): ReactElement {
   const ledger = useLedger();
@@ -48,7 +28,7 @@ function SearchList(): ReactElement {
   return (
     <FilteredList
       label="Search"
-      placeholder="Name, year or plot"
+      placeholder="Name, year, plot or deed holder"
       filter={typed}
       onFilter={setTyped}
       above={
@@ -66,7 +46,11 @@ function SearchList(): ReactElement {
             text="Check the spelling, or try only the first few letters of the surname."
           />
         ) : (
-          <Invitation />
+          <EmptyState
+            icon="search-outline"
+            title="No burials yet"
+            text="Tap a plot on the map and choose Add burial. It can then be found here by name, year or plot."
+          />
         )
       }
     />
