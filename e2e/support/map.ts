@@ -69,6 +69,11 @@ async function bringIntoSight(page: Page, row: number, col: number): Promise<Poi
     const { left, top, right, bottom } = await clearArea(page);
     if (point.x > left + 2 && point.x < right - 2 && point.y > top + 2 && point.y < bottom - 2)
       return point;
+    if (await button(page, 'Done').isVisible()) {
+      // While selecting, a drag would take a block.
+      await button(page, 'Fit the section').click();
+      return pointOf(page, row, col);
+    }
     const middle = { x: (left + right) / 2, y: (top + bottom) / 2 };
     const pull = (distance: number) => Math.max(-150, Math.min(150, distance));
     await page.mouse.move(middle.x, middle.y);

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { COLORS, SOFT_SHADOW } from '@/constants/theme';
+import { COLORS } from '@/constants/theme';
 import { DOUBLE_TAP_MS } from '@/hooks/useMapControls';
 
 const CLOSING_PULL = 60;
@@ -22,7 +22,7 @@ const SHEET = {
   borderTopLeftRadius: 24,
   borderTopRightRadius: 24,
   backgroundColor: COLORS.card,
-  boxShadow: `${SOFT_SHADOW}, 0px -4px 14px ${COLORS.bar}`,
+  boxShadow: `0px 0px 12px -2px ${COLORS.scrim}`,
 } as const;
 
 interface Props {

@@ -45,7 +45,7 @@ export const HeadingRun = memo(function HeadingRun(props: RunProps) {
   const across = axis === 'x';
   const step = (across ? pitch.width : pitch.height) * zoom;
   const width = widthOf(across ? colLabel(section, section.cols) : rowLabel(section, section.rows));
-  const stride = STRIDES.find((squares) => squares * step >= (across ? width : LINE)) ?? 1;
+  const stride = STRIDES.find((squares) => squares * step >= (across ? width - 5 : LINE - 4)) ?? 1;
   const labels: ReactElement[] = [];
   for (let at = first; at <= last; at += 1) {
     const count = across ? colAtX(section, at) : rowAtY(section, at);

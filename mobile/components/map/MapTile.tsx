@@ -26,19 +26,21 @@ const Surname = memo(function Surname({ x, y, text, size, ink }: Name): ReactEle
   );
 });
 
-const Ground = memo(function Ground({ scene, block }: { scene: Scene; block: Block }) {
+function layersOf(scene: Scene, block: Block): Record<'ground' | 'writing', ReactElement> {
   const { ground, hatch, symbols, names } = drawBlock(scene, block);
-  return (
-    <>
-      {fills(ground)}
-      {hatch !== '' && <Path d={hatch} fill="none" stroke={COLORS.bar} strokeWidth={1.6} />}
-      {fills(symbols)}
-      {names.map((name) => (
-        <Surname key={`${name.x} ${name.y}`} {...name} />
-      ))}
-    </>
-  );
-});
+  return {
+    ground: <>{fills(ground)}</>,
+    writing: (
+      <>
+        {hatch !== '' && <Path d={hatch} fill="none" stroke={COLORS.bar} strokeWidth={1.6} />}
+        {fills(symbols)}
+        {names.map((name) => (
+          <Surname key={`${name.x} ${name.y}`} {...name} />
+        ))}
+      </>
+    ),
+  };
+}
 
 interface Props {
   scene: Scene;
@@ -49,10 +51,8 @@ interface Props {
 }
 
 export const MapTile = memo(function MapTile({ scene, block, marked, ticked }: Props) {
-  const { under, over } = useMemo(
-    () => drawMarks(scene, block, marked, ticked),
-    [scene, block, marked, ticked],
-  );
+  const { ground, writing } = useMemo(() => layersOf(scene, block), [scene, block]);
+  const { under, over } = drawMarks(scene, block, marked, ticked);
   // Whole points, or neighbouring tiles would be rounded apart.
   const box = boxOf(scene.pitch, block, scene.zoom);
   const [left, top] = [Math.floor(box.x), Math.floor(box.y)];
@@ -65,8 +65,9 @@ export const MapTile = memo(function MapTile({ scene, block, marked, ticked }: P
       viewBox={[left, top, width, height].map((points) => points / scene.zoom).join(' ')}
       style={{ position: 'absolute', left, top }}
     >
+      {ground}
       {fills(under)}
-      <Ground scene={scene} block={block} />
+      {writing}
       {fills(over)}
     </Svg>
   );

@@ -1,13 +1,17 @@
 import type { Section } from '@cemetery/core/records/types';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLatest } from '@/hooks/useLatest';
 import { useSectionEditor } from '@/hooks/useSectionEditor';
+import { useSize } from '@/hooks/useSize';
+import { ask } from '@/lib/dialogs';
 
 /** Leaves a little of the chip before in sight, to show that the row scrolls. */
-const PEEK = 40;
+const PEEK = 24;
+const ROUND = 'border border-bar bg-card';
+const NEW = 'new';
 
 const SectionChip = memo(function SectionChip(props: {
   section: Section;
@@ -22,7 +26,7 @@ const SectionChip = memo(function SectionChip(props: {
       selected={shown}
       aria-current={shown}
       accessibilityState={{ selected: shown }}
-      className="max-w-48"
+      style={{ maxWidth: 200, paddingHorizontal: 13 }}
       onLayout={({ nativeEvent }) => onPlaced(section.id, nativeEvent.layout.x)}
       onPress={() => onShow(section.id)}
     />
@@ -50,17 +54,34 @@ export const SectionChips = memo(function SectionChips({
     places.current.set(sectionId, x);
     if (sectionId === shownId) scrollToShown();
   });
-  useEffect(scrollToShown, [scrollToShown, shownId]);
+  const [room, measureRoom] = useSize();
+  const [needed, setNeeded] = useState(0);
+  const overflows = room !== null && needed > room.width + 1;
+  useEffect(scrollToShown, [scrollToShown, shownId, overflows]);
+
+  async function chooseFromAll(): Promise<void> {
+    const choices = sections.map(({ id, name }) => ({
+      label: name,
+      value: id,
+      kind: id === shownId ? ('primary' as const) : ('secondary' as const),
+    }));
+    const add = { label: 'Add section', value: NEW, kind: 'secondary' as const };
+    const picked = await ask({ title: 'Sections', choices: [...choices, add] });
+    if (picked === NEW) openEditor();
+    else if (picked) onShow(picked);
+  }
 
   return (
-    <View className="flex-1 flex-row items-center gap-2">
+    <View className="flex-1 flex-row items-center gap-1.5" onLayout={measureRoom}>
       <ScrollView
         ref={row}
         horizontal
         role="group"
         aria-label="Sections"
-        className="shrink grow-0 rounded-3xl"
-        contentContainerClassName="gap-2"
+        className="shrink grow-0"
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={(width) => width > 0 && setNeeded(width)}
+        contentContainerClassName="gap-1.5"
       >
         {sections.map((section) => (
           <SectionChip
@@ -70,13 +91,16 @@ export const SectionChips = memo(function SectionChips({
             {...{ section, onShow, onPlaced }}
           />
         ))}
+        <IconButton icon="add" label="Add section" className={ROUND} onPress={() => openEditor()} />
       </ScrollView>
-      <IconButton
-        icon="add"
-        label="Add section"
-        className="border border-bar bg-card"
-        onPress={() => openEditor()}
-      />
+      {overflows && (
+        <IconButton
+          icon="chevron-down"
+          label="All sections"
+          className={ROUND}
+          onPress={chooseFromAll}
+        />
+      )}
     </View>
   );
 });

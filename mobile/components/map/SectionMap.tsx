@@ -28,6 +28,9 @@ import { SelectionBar } from './SelectionBar';
 import { SidePanel } from './SidePanel';
 import { UnplacedButton } from './UnplacedButton';
 
+/** Kept clear between the chosen plot and the sheet. */
+const ABOVE_SHEET = 10;
+
 interface Props {
   ledger: Ledger;
   section: Section;
@@ -48,7 +51,7 @@ export function SectionMap({ ledger, section, state }: Props): ReactElement {
   const [foot, measureFoot] = useSize();
   const [sheetHeight, setSheetHeight] = useState(0);
   const sheetOpen = choice !== null && !wide;
-  const covered = sheetOpen ? Math.max(0, sheetHeight - (foot?.height ?? 0)) : 0;
+  const covered = sheetOpen ? Math.max(0, sheetHeight + ABOVE_SHEET - (foot?.height ?? 0)) : 0;
   useBackButton(waiting ? () => placing.set(null) : choice || selection ? dismiss : null);
 
   function press(cellId: string): void {
@@ -81,6 +84,13 @@ export function SectionMap({ ledger, section, state }: Props): ReactElement {
     />
   );
   const body = choice && <PlotBody ledger={ledger} cellId={choice.cellId} />;
+  const selectionBar = selection && (
+    <SelectionBar
+      ledger={ledger}
+      selection={selection}
+      onDone={(joined) => (joined ? choose(joined) : dismiss())}
+    />
+  );
 
   return (
     <View className="flex-1 overflow-hidden px-3 pt-3 wide:flex-row wide:gap-4 wide:px-4 wide:pt-4">
@@ -126,18 +136,16 @@ export function SectionMap({ ledger, section, state }: Props): ReactElement {
         <View className="py-3 wide:pb-4" onLayout={measureFoot}>
           {waiting ? (
             <PlacingBar description={waiting.description} />
-          ) : selection ? (
-            <SelectionBar
-              ledger={ledger}
-              selection={selection}
-              onDone={(joined) => (joined ? choose(joined) : dismiss())}
-            />
           ) : (
-            <Legend counts={survey.counts} />
+            (!wide && selectionBar) || <Legend counts={survey.counts} />
           )}
         </View>
       </View>
-      {wide && <SidePanel header={header}>{body}</SidePanel>}
+      {wide && (
+        <View className="w-96 pb-4">
+          {selectionBar ?? <SidePanel header={header}>{body}</SidePanel>}
+        </View>
+      )}
       {sheetOpen && (
         <BottomSheet header={header} onHeight={setSheetHeight} onClose={dismiss}>
           {body}

@@ -62,12 +62,12 @@ export function SelectionBar({ ledger, selection, onDone }: Props): ReactElement
       kind={lock || refusal ? 'secondary' : 'primary'}
       locked={lock !== null}
       accessibilityHint={(lock ?? refusal)?.message}
-      className="grow basis-2/5 wide:basis-0"
+      className="grow basis-2/5"
       onPress={() => guard(lock, refusal) && run()}
     />
   );
   return (
-    <Card>
+    <Card className="wide:flex-1">
       <View aria-live="polite">
         <Text variant="strong">{summary}</Text>
         <Text variant="small" tone="quiet" numberOfLines={1}>

@@ -11,7 +11,7 @@ export function SidePanel({
   children: ReactNode;
 }): ReactElement {
   return (
-    <View className="mb-4 w-96 rounded-2xl bg-card pt-3" style={RAISED}>
+    <View className="flex-1 rounded-2xl bg-card pt-3" style={RAISED}>
       {children ? (
         <View role="region" aria-label="Plot" className="shrink">
           {header}

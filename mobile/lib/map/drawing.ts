@@ -17,10 +17,9 @@ import { hatching, LOOKS, rectangle, rounded, TICK } from './shapes';
 const SHOWN_FROM = { gaps: 7, symbols: 16, names: 36 };
 const RADIUS = 6;
 const HATCH_SPACING = 9;
-const RING_LINING = 1.5;
-const NAME_SIZE = { least: 11, usual: 13, most: 19 };
-/** The mean width of a letter of Crimson Text, as a share of its size. */
-const LETTER_WIDTH = 0.47;
+/** In points on the screen, so that the ring stands out at any zoom. */
+const RING = { band: 3, lining: 1.5 };
+const NAME_SIZE = { least: 10.5, usual: 13, most: 19 };
 
 export interface Scene {
   ledger: Ledger;
@@ -68,7 +67,7 @@ function squareShape(scene: Scene, x: number, y: number, spread = 0): string {
   const [width, height] = [pitch.width - gap, pitch.height - gap];
 
   let path = shows(scene, 'symbols')
-    ? rounded(left, top, width, height, RADIUS + spread)
+    ? rounded(left, top, width, height, Math.max(RADIUS + spread, 1))
     : rectangle(left, top, width, height);
   for (const step of [-1, 1]) {
     const bridgeX = left + width / 2 + Math.min(step, 0) * pitch.width;
@@ -103,15 +102,26 @@ function stripes(scene: Scene, block: Block, colorAt: (index: number) => ColorNa
   return paths;
 }
 
-function fitted(text: string, room: number, zoom: number): Pick<Name, 'text' | 'size'> {
-  const letters = [...text];
+/** Close to its width in Crimson Text, as a share of the type size. SVG can't measure for us. */
+function widthOf(text: string): number {
+  let width = 0;
+  for (const letter of text) {
+    if (letter > '\u2E7F' || 'MW…'.includes(letter)) width += 0.95;
+    else if ('mw'.includes(letter)) width += 0.75;
+    else if ("fijlrstIJ '’-.".includes(letter)) width += 0.32;
+    else width += letter === letter.toLowerCase() ? 0.49 : 0.66;
+  }
+  return width;
+}
+
+/** Smaller type first, and then fewer letters. */
+function fitted(surname: string, room: number, zoom: number): Pick<Name, 'text' | 'size'> {
   const usual = between(NAME_SIZE.usual * zoom, NAME_SIZE.least, NAME_SIZE.most);
-  const size = between(room / (letters.length * LETTER_WIDTH), NAME_SIZE.least, usual);
-  const most = Math.round(room / (size * LETTER_WIDTH));
-  return {
-    text: letters.length > most ? `${letters.slice(0, most - 2).join('')}…` : text,
-    size: size / zoom,
-  };
+  const size = between(room / widthOf(surname), NAME_SIZE.least, usual);
+  const letters = [...surname];
+  let text = surname;
+  while (widthOf(text) * NAME_SIZE.least > room && letters.pop()) text = `${letters.join('')}…`;
+  return { text, size: size / zoom };
 }
 
 function inscribe(scene: Scene, x: number, y: number, drawing: Drawing): void {
@@ -124,7 +134,7 @@ function inscribe(scene: Scene, x: number, y: number, drawing: Drawing): void {
   const surname = shows(scene, 'names') && !hatched ? surnameOnPlot(ledger, cellId) : '';
   add(drawing.symbols, ink, `M${middle.x} ${middle.y - (surname ? 9 : 0)}${symbol}`);
   if (!surname) return;
-  const room = (box.width - 2 * GAP) * zoom - 3;
+  const room = (box.width - 2 * GAP) * zoom - 2;
   drawing.names.push({ x: middle.x, y: middle.y + 17, ink, ...fitted(surname, room, zoom) });
 }
 
@@ -159,7 +169,7 @@ export function drawBlock(scene: Scene, block: Block): Drawing {
   return drawing;
 }
 
-/** The ring that lies in the gaps around marked squares, and the ticks that lie over them. */
+/** The ring around marked squares, to lie under their symbols, and the ticks to lie over them. */
 export function drawMarks(
   scene: Scene,
   block: Block,
@@ -171,11 +181,15 @@ export function drawMarks(
   if (marked.size === 0) return { under, over };
   if (!shows(scene, 'symbols'))
     return { under, over: stripes(scene, block, (index) => (marked.has(index) ? 'moss' : null)) };
+  const inside = GAP - RING.band / scene.zoom;
   for (let y = block.top; y <= block.bottom; y += 1) {
     for (let x = block.left; x <= block.right; x += 1) {
-      if (!marked.has(indexAt(scene, x, y))) continue;
+      const index = indexAt(scene, x, y);
+      if (!marked.has(index)) continue;
       add(under, 'moss', squareShape(scene, x, y, GAP));
-      add(under, 'card', squareShape(scene, x, y, RING_LINING));
+      add(under, 'card', squareShape(scene, x, y, inside));
+      const { fill } = LOOKS[scene.survey.ground[index] ?? 'available'];
+      add(under, fill, squareShape(scene, x, y, inside - RING.lining / scene.zoom));
       if (!ticked) continue;
       const corner = `M${(x + 1) * scene.pitch.width - 7} ${y * scene.pitch.height + GAP + 7}`;
       add(over, 'moss', corner + TICK.disc);
