@@ -1,8 +1,15 @@
 /** Rows and columns here count from 1 at the top left of the drawing, whatever their labels. */
+import { createRequire } from 'node:module';
 import type { Locator, Page } from '@playwright/test';
-import { COLORS, WIDE_SCREEN } from '../../mobile/constants/theme';
-import { GAP, PITCH, type Point } from '../../mobile/lib/map/camera';
+import type * as theme from '../../mobile/constants/theme';
+import type * as camera from '../../mobile/lib/map/camera';
 import { button, field } from './app';
+
+// The app's package is CommonJS, whose names Node can't import.
+const require = createRequire(import.meta.url);
+const { COLORS, WIDE_SCREEN }: typeof theme = require('../../mobile/constants/theme');
+const { GAP, PITCH }: typeof camera = require('../../mobile/lib/map/camera');
+type Point = camera.Point;
 
 const GROUNDS = {
   [COLORS.available]: 'available',
@@ -81,8 +88,7 @@ async function bringIntoSight(page: Page, row: number, col: number): Promise<Poi
     const end = { x: middle.x + pull(middle.x - point.x), y: middle.y + pull(middle.y - point.y) };
     await page.mouse.move(end.x, end.y, { steps: 6 });
     // Resting before letting go leaves no momentum.
-    await page.waitForTimeout(120);
-    await page.mouse.move(end.x, end.y);
+    await page.waitForTimeout(200);
     await page.mouse.up();
   }
   throw new Error(`Row ${row}, column ${col} is not on this map.`);

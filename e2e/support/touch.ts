@@ -16,10 +16,14 @@ export class Fingers {
     return new Fingers(page, await page.context().newCDPSession(page));
   }
 
-  private async send(type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) {
+  private async send(
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    points: Point[],
+    timestamp?: number,
+  ) {
     this.points = points;
     const touchPoints = points.map((point, id) => ({ ...point, id }));
-    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   }
 
   down(...points: Point[]): Promise<void> {
@@ -46,7 +50,19 @@ export class Fingers {
     }
   }
 
-  /** Lets go at speed. */
+  /** The events carry their own times, so a busy machine doesn't slow the finger down. */
+  async flick(from: Point, step: Point, steps: number): Promise<void> {
+    const start = Date.now();
+    const at = (turn: number) => [{ x: from.x + step.x * turn, y: from.y + step.y * turn }];
+    const time = (turn: number) => (start + turn * FRAME_MS) / 1000;
+    await this.send('touchStart', at(0), time(0));
+    for (let turn = 1; turn < steps; turn += 1) await this.send('touchMove', at(turn), time(turn));
+    await Promise.all([
+      this.send('touchMove', at(steps), time(steps)),
+      this.send('touchEnd', [], time(steps)),
+    ]);
+  }
+
   up(): Promise<void> {
     return this.send('touchEnd', []);
   }

@@ -122,11 +122,16 @@ export function useMapControls(options: Options): MapControls {
   }
 
   function moveCursor(step: Square): void {
-    const corner = squareUnder(stage, camera.now(), { x: 8, y: 8 });
+    const now = camera.now();
+    const { width, height } = stage.pitch;
+    const corner = squareUnder(stage, now, {
+      x: (width / 2) * now.zoom,
+      y: (height / 2) * now.zoom,
+    });
     const from = cursor ?? (chosen && { x: chosen.left, y: chosen.top });
     const next = nearestSquare(stage, from ? { x: from.x + step.x, y: from.y + step.y } : corner);
     setCursor(next);
-    camera.jumpTo(revealing(stage, camera.now(), blockAround([next])));
+    camera.jumpTo(revealing(stage, now, blockAround([next])));
   }
 
   const onKey = useLatest<[string], boolean>((key) => {

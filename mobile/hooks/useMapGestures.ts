@@ -18,6 +18,8 @@ import type { MapCamera } from './useMapCamera';
 
 const HOLD_MS = 500;
 const SLOP = 12;
+/** A finger that rests this long before lifting means to stop; the web still reports its old speed. */
+const RESTED_MS = 120;
 /** On the web a pinch's focus is measured from the page's corner, not the view's. */
 const FOCUS_IS_ABSOLUTE = Platform.OS === 'web';
 
@@ -43,6 +45,7 @@ export function useMapGestures(options: Options): ComposedGesture {
   const stage = useSharedValue(currentStage);
   const selecting = useSharedValue(currentlySelecting);
   const touch = useSharedValue({ x: 0, y: 0, viewX: 0, viewY: 0 });
+  const movedAt = useSharedValue(0);
   const sweep = useSharedValue<{ from: Square; to: Square } | null>(null);
   useLayoutEffect(() => {
     stage.set(currentStage);
@@ -91,9 +94,11 @@ export function useMapGestures(options: Options): ComposedGesture {
         if (sweep.get()) return sweepTo(event);
         const moved = { x: x.get() + event.changeX, y: y.get() + event.changeY, zoom: zoom.get() };
         jumpTo(confined(stage.get(), moved));
+        movedAt.set(Date.now());
       })
       .onEnd(({ velocityX, velocityY }, finished) => {
         if (sweep.get()) return endSweep(finished);
+        if (Date.now() - movedAt.get() > RESTED_MS) return;
         const farthest = farthestOffset(stage.get(), zoom.get());
         if (farthest.x < 0) x.set(withDecay({ velocity: velocityX, clamp: [farthest.x, 0] }));
         if (farthest.y < 0) y.set(withDecay({ velocity: velocityY, clamp: [farthest.y, 0] }));
@@ -124,5 +129,5 @@ export function useMapGestures(options: Options): ComposedGesture {
       });
 
     return Gesture.Race(tap, Gesture.Simultaneous(pan, pinch, hold));
-  }, [camera, origin, stage, selecting, touch, sweep, onTap, onHold, onSweep, onSweepEnd]);
+  }, [camera, origin, stage, selecting, touch, movedAt, sweep, onTap, onHold, onSweep, onSweepEnd]);
 }

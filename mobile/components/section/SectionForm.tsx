@@ -11,11 +11,7 @@ import { changedFields, type Draft } from '@cemetery/core/ops/draft';
 import { makeRecord } from '@cemetery/core/records/blank';
 import type { Ledger } from '@cemetery/core/records/ledger';
 import type { Section } from '@cemetery/core/records/types';
-import {
-  sectionDeletionRefusal,
-  sectionNameRefusal,
-  shrinkRefusal,
-} from '@cemetery/core/rules/ground';
+import { sectionDeletionRefusal, shrinkRefusal } from '@cemetery/core/rules/ground';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
@@ -33,11 +29,17 @@ import { confirm } from '@/lib/dialogs';
 import { showSectionOnMap } from '@/lib/navigation';
 import { NumberingCard } from './NumberingCard';
 import { SectionPreview } from './SectionPreview';
-import { NEW_SECTION, sectionSchema, valuesOf, type SectionValues } from './sectionValues';
+import {
+  NEW_SECTION,
+  readSection,
+  sectionSchema,
+  valuesOf,
+  type SectionValues,
+} from './sectionValues';
 
 /** The section as typed so far, if enough of it can be read to draw it. */
 function previewOf(id: string, values: SectionValues): Section | undefined {
-  const { data } = sectionSchema.safeParse({ ...values, name: values.name.trim() || 'Section' });
+  const { data } = readSection({ ...values, name: values.name.trim() || 'Section' });
   return data && makeRecord('section', id, data);
 }
 
@@ -91,10 +93,7 @@ export function SectionForm({ section }: { section?: Section }): ReactElement {
 
   const form: Form<SectionValues> = useForm({
     initialValues: opened.values,
-    schema: sectionSchema.superRefine(({ name }, context) => {
-      const message = sectionNameRefusal(ledger, { id, name })?.message;
-      if (message) context.addIssue({ code: 'custom', path: ['name'], message });
-    }),
+    schema: sectionSchema(ledger, id),
     onSubmit: submit,
   });
   const allowLeaving = useLeaveWarning(form.dirty);

@@ -1,6 +1,8 @@
 import type { SectionFields } from '@cemetery/core/actions/sections';
 import { lettersOf, numberOfLetters } from '@cemetery/core/grid/labels';
+import type { Ledger } from '@cemetery/core/records/ledger';
 import { FIELD_SCHEMAS } from '@cemetery/core/records/schemas';
+import { sectionNameRefusal } from '@cemetery/core/rules/ground';
 import { z } from 'zod';
 
 /** A section as it is typed. */
@@ -51,8 +53,8 @@ export function firstRowOf({ rowStyle, firstRow }: SectionValues): number {
 
 const stored = FIELD_SCHEMAS.section.omit({ sortOrder: true, deletedAt: true });
 
-export const sectionSchema = z.custom<SectionValues>().transform((values, context) => {
-  const read = stored.safeParse({
+export function readSection(values: SectionValues): z.ZodSafeParseResult<SectionFields> {
+  return stored.safeParse({
     name: values.name.trim(),
     rows: numberIn(values.rows),
     cols: numberIn(values.cols),
@@ -61,13 +63,19 @@ export const sectionSchema = z.custom<SectionValues>().transform((values, contex
     firstPlot: numberIn(values.firstPlot),
     corner: values.corner,
   });
-  for (const { path, message } of read.error?.issues ?? []) {
-    const lettered = path[0] === 'firstRow' && values.rowStyle === 'letters';
-    context.addIssue({
-      code: 'custom',
-      path,
-      message: lettered ? 'Enter a letter, such as A.' : message,
-    });
-  }
-  return read.data ?? z.NEVER;
-});
+}
+
+export function sectionSchema(ledger: Ledger, id: string): z.ZodType<SectionFields> {
+  return z.custom<SectionValues>().transform((values, context) => {
+    const fault = (path: PropertyKey[], message: string): void =>
+      context.addIssue({ code: 'custom', path, message });
+    const taken = sectionNameRefusal(ledger, { id, name: values.name });
+    if (taken) fault(['name'], taken.message);
+    const read = readSection(values);
+    for (const { path, message } of read.error?.issues ?? []) {
+      const lettered = path[0] === 'firstRow' && values.rowStyle === 'letters';
+      fault(path, lettered ? 'Enter a letter, such as A.' : message);
+    }
+    return read.data ?? z.NEVER;
+  });
+}
