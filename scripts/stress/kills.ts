@@ -47,7 +47,7 @@ export async function kills(server: RunningServer): Promise<void> {
       seen,
     );
     const writers = Promise.all(Array.from({ length: WRITERS }, write));
-    await sleep(20 + ((kill * 37) % 120));
+    await sleep(60 + ((kill * 37) % 200));
     await server.restart(async () => void (await writers), 'SIGKILL');
   }
   for (const op of cutOff.splice(0)) assert.ok(await send(op));

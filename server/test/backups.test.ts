@@ -93,6 +93,21 @@ test('a cemetery founded after the backup comes back from its keeper’s phone',
   expect(names(await keeper.pull(id))).toEqual(['Ann Dale']);
 });
 
+test('a restore keeps newer passwords and accounts', async () => {
+  const keeper = await signUp(server.url);
+  await backUp(settings, folder);
+  await keeper.ok('/auth/password', { currentPassword: PASSWORD, newPassword: 'a new password' });
+  const newcomer = await signUp(server.url);
+  await restore(settings, folder);
+  const status = async ({ user }, password) =>
+    (await keeper.post('/auth/login', { email: user.email, password })).status;
+  expect([
+    await status(keeper, PASSWORD),
+    await status(keeper, 'a new password'),
+    await status(newcomer, PASSWORD),
+  ]).toEqual([401, 200, 200]);
+});
+
 test('a backup taken during writes holds each op with its records', async () => {
   const keeper = await signUp(server.url);
   const { cemeteryId } = await keeper.found();

@@ -75,6 +75,22 @@ test('a cemetery on Standard can be handed over, but takes no volunteers', async
   expect((await keeper.get('/sync', { cemeteryId })).body.role).toBe('volunteer');
 });
 
+test('a handover with every seat taken keeps the former keeper in, and admits nobody more', async () => {
+  const { keeper, cemeteryId } = await founded();
+  for (let seat = 0; seat < 3; seat += 1) await keeper.addVolunteer(cemeteryId);
+  const successor = await signUp(server.url);
+  await successor.ok(
+    '/invitations/accept',
+    await keeper.ok('/team/handover', { cemeteryId, email: successor.user.email }),
+  );
+  await keeper.save(cemeteryId, [burial('Saved With No Signal')]);
+  for (const path of ['/team/invite', '/team/handover']) {
+    expect((await successor.post(path, { cemeteryId, email: 'next@example.org' })).body.code).toBe(
+      'seat-limit',
+    );
+  }
+});
+
 test('history is recorded on every tier, shows overwritten values and pages newest first', async () => {
   const { keeper, cemeteryId, at } = await founded({ tier: 'standard' });
   const id = newId();

@@ -67,7 +67,7 @@ export const offerHandover = endpoint({
   method: 'POST',
   path: '/team/handover',
   summary:
-    'Offer the cemetery to a successor (keeper, any plan), in place of any open offer. Once it is accepted, the former keeper stays as a volunteer if a seat is free.',
+    'Offer the cemetery to a successor (keeper, any plan), in place of any open offer. Once it is accepted, the former keeper stays as a volunteer.',
   request: inCemetery.extend({ email: emailField }),
   reply: sentInvitationSchema,
 });

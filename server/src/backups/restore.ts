@@ -8,6 +8,7 @@ import { isPostgres } from '../database/connect';
 import { DATABASE_FILE, usingDatabase } from '../database/open';
 import type { Db } from '../database/tables';
 import { PhotoStore } from '../photos/photoStore';
+import { readServer } from '../records/cemeteries';
 import { OperatorError, type Settings } from '../settings';
 import { backUp, stampedFolder } from './backUp';
 import { copyPhotos } from './copyPhotos';
@@ -28,6 +29,21 @@ async function requireSound(backup: Db, folder: string): Promise<void> {
     (await backup.selectFrom('users').select('id').limit(1).executeTakeFirst());
   if (!sound)
     throw new OperatorError(`The backup in ${folder} is damaged or empty. Nothing was changed.`);
+}
+
+/** A password changed since the backup stays changed, and an account made since stays open. */
+async function carryAccountsOver(live: Db, backup: Db): Promise<void> {
+  if ((await readServer(live)).id !== (await readServer(backup)).id) return;
+  const users = await live.selectFrom('users').selectAll().where('email', 'is not', null).execute();
+  for (const user of users) {
+    const { email, passwordHash } = user;
+    await backup
+      .insertInto('users')
+      .values(user)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await backup.updateTable('users').set({ passwordHash }).where('email', '=', email).execute();
+  }
 }
 
 /** Whatever was withdrawn since the backup must not come back unasked. */
@@ -75,6 +91,7 @@ export async function restore(settings: Settings, folder: string): Promise<Resto
       await usingDatabase(settings, (live) =>
         live.transaction().execute(async (trx) => {
           if (isPostgres(trx)) await sql`lock table server`.execute(trx);
+          await backup.transaction().execute((copy) => carryAccountsOver(trx, copy));
           await replaceTables(trx, backup, tables);
         }),
       );

@@ -10,7 +10,7 @@ import type { Db, Tables } from '../database/tables';
 import { Problem } from '../http/problem';
 import { DAY_MS } from '../http/rateLimits';
 import type { Services } from '../services';
-import { admitMember, findMember, readDetails, revokeMembers } from './membership';
+import { admitMember, findMember, readDetails } from './membership';
 import { readTeam } from './roster';
 
 const LIFETIME_DAYS = 14;
@@ -63,7 +63,7 @@ export async function invite(
         .where((eb) => eb.and(replaced))
         .execute();
       const { seats, seatsUsed } = await readTeam(trx, cemeteryId);
-      if (role === 'volunteer' && seatsUsed >= seats) {
+      if (seatsUsed + (role === 'volunteer' ? 1 : 0) > seats) {
         throw new Problem(
           409,
           'seat-limit',
@@ -103,20 +103,15 @@ export function findInvitation(db: Db, token: string): Promise<Tables['invitatio
     .executeTakeFirstOrThrow(() => linkExpired('Ask the keeper for a new one.'));
 }
 
-/** The former keeper stays as a volunteer, unless that would take a fourth seat. */
-async function handOver(trx: Db, cemeteryId: string, successorId: string): Promise<void> {
-  // The former keeper's open invitations were theirs to give, and end with their office.
+/** The former keeper stays as a volunteer even if that is a seat too many: revoking would wipe their unsent changes. */
+async function stepAside(trx: Db, cemeteryId: string): Promise<void> {
+  // Their open invitations end with their office.
   await trx.deleteFrom('invitations').where('cemeteryId', '=', cemeteryId).execute();
-  const { seats, volunteers } = await readTeam(trx, cemeteryId);
-  const keeper = { cemeteryId, role: 'keeper' as const };
-  if (volunteers.filter(({ userId }) => userId !== successorId).length >= seats)
-    await revokeMembers(trx, keeper);
-  else
-    await trx
-      .updateTable('members')
-      .set({ role: 'volunteer' })
-      .where((eb) => eb.and(keeper))
-      .execute();
+  await trx
+    .updateTable('members')
+    .set({ role: 'volunteer' })
+    .where('cemeteryId', '=', cemeteryId)
+    .execute();
 }
 
 export async function accept(
@@ -130,7 +125,7 @@ export async function accept(
     const { id, role } = invitation;
     await refuseIfNoGain(trx, userId, invitation, 'This account');
     await trx.deleteFrom('invitations').where('id', '=', id).execute();
-    if (role === 'keeper') await handOver(trx, cemeteryId, userId);
+    if (role === 'keeper') await stepAside(trx, cemeteryId);
     await admitMember(trx, userId, cemeteryId, role);
     const { name, town } = await readDetails(trx, cemeteryId);
     return { id: cemeteryId, name, town, role };
