@@ -24,6 +24,8 @@ export interface ImportRun {
   rows: PlannedRow[] | null;
   /** What is being saved, in words. */
   working: string | null;
+  /** How much of it has been stored. */
+  fraction: number;
   start(plan: ImportPlan, working: string): Promise<boolean>;
   addAnyway(row: PlannedRow): Promise<boolean>;
   reserveDoubtful(): Promise<boolean>;
@@ -39,11 +41,13 @@ export function useImportRun(): ImportRun {
   const busy = useRef(false);
   const [rows, setRows] = useState<PlannedRow[] | null>(null);
   const [working, setWorking] = useState<string | null>(null);
+  const [fraction, setFraction] = useState(0);
 
   const run = async (words: string | null, work: () => Promise<boolean>): Promise<boolean> => {
     if (busy.current) return false;
     busy.current = true;
     setWorking(words);
+    setFraction(0);
     try {
       await repaint();
       return await work();
@@ -53,7 +57,7 @@ export function useImportRun(): ImportRun {
     }
   };
   const keep = async (draft: Draft): Promise<boolean> => {
-    const saved = await save(draft);
+    const saved = await save(draft, { onProgress: setFraction });
     if (saved) saves.current.push(saved);
     return saved !== null;
   };
@@ -61,6 +65,7 @@ export function useImportRun(): ImportRun {
   return {
     rows,
     working,
+    fraction,
     start: (plan, words) =>
       run(words, async () => {
         if (!(await keep(plan.draft))) return false;
@@ -77,7 +82,8 @@ export function useImportRun(): ImportRun {
     reserveDoubtful: () => run(null, () => keep(doubtfulPlots(replica.ledger, rows ?? []).draft)),
     undo: () =>
       run('Undoing the import…', async () => {
-        if (!(await save(undoOf(combine(saves.current))))) return false;
+        if (!(await save(undoOf(combine(saves.current)), { onProgress: setFraction })))
+          return false;
         saves.current = [];
         setRows(null);
         return true;

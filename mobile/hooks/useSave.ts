@@ -2,6 +2,7 @@ import type { Draft } from '@cemetery/core/ops/draft';
 import type { Proposal } from '@cemetery/core/ops/op';
 import { undoOf } from '@cemetery/core/ops/undo';
 import { RefusalError } from '@cemetery/core/rules/refusal';
+import type { SaveOptions } from '@cemetery/core/sync/replica';
 import { useMemo } from 'react';
 import { messageOf, tell } from '@/lib/dialogs';
 import { showToast } from '@/lib/toasts';
@@ -9,24 +10,22 @@ import { SyncRepository } from '@/repositories/syncRepository';
 import { useGuard } from './useAccess';
 import { useCemetery } from './useLedger';
 
-interface SaveOptions {
+interface Options extends SaveOptions {
   /** Shown afterwards, with an Undo button. */
   done?: string;
-  /** The rejected save that this one tries again. */
-  retryOf?: string;
 }
 
 /** Gives what was saved. If it gives null the user has been told why, and the form should stay. */
-export type Save = (input: Draft | Proposal, options?: SaveOptions) => Promise<Proposal | null>;
+export type Save = (input: Draft | Proposal, options?: Options) => Promise<Proposal | null>;
 
 export function useSave(): Save {
   const { replica } = useCemetery();
   const guard = useGuard();
   return useMemo(() => {
-    const save: Save = async (input, { done, retryOf } = {}) => {
+    const save: Save = async (input, { done, ...options } = {}) => {
       let saved: Proposal;
       try {
-        saved = await replica.save(input, retryOf);
+        saved = await replica.save(input, options);
       } catch (error) {
         if (error instanceof RefusalError) guard(error.refusal);
         else

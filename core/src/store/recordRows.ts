@@ -18,6 +18,7 @@ export async function writeRecords(
   sql: SqlDriver,
   copyId: number,
   records: RecordSet,
+  onProgress?: (fraction: number) => void,
 ): Promise<void> {
   const values: SqlValue[] = [];
   forEachRecord(records, (entity, record) =>
@@ -28,6 +29,7 @@ export async function writeRecords(
     const batch = values.slice(start, start + stride);
     const rows = new Array<string>(batch.length / VALUES_PER_ROW).fill(`(${copyId}, ?, ?, ?)`);
     await sql.run(`INSERT OR REPLACE INTO records VALUES ${rows.join()}`, batch);
+    onProgress?.((start + batch.length) / values.length);
   }
   const cemetery = records.cemetery?.at(-1);
   if (cemetery)

@@ -58,7 +58,7 @@ export class SqlReplicaStore implements ReplicaStore {
     return this.database.transaction(async (sql) => {
       if (commit.afresh) await sql.run('DELETE FROM records WHERE copy_id = ?', [copyId]);
       await removeRecords(sql, copyId, commit.remove ?? []);
-      await writeRecords(sql, copyId, commit.records ?? {});
+      await writeRecords(sql, copyId, commit.records ?? {}, commit.onProgress);
       await this.updateQueue(sql, commit);
       const columns = Object.entries(commit.copy ?? {});
       if (columns.length > 0) {

@@ -12,6 +12,11 @@ import { correctedRecords } from './corrections';
 import type { PullPage, PushReply } from './protocol';
 import type { Commit, QueueCounts, ReplicaStore } from './store';
 
+export interface SaveOptions extends Pick<Commit, 'onProgress'> {
+  /** The rejected save that this one tries again. */
+  retryOf?: string;
+}
+
 export interface RejectedSave extends Proposal {
   saveId: string;
   at: string;
@@ -49,7 +54,7 @@ export class Replica {
   }
 
   /** Stores a save and queues it. Gives what `undoOf` needs, or throws a `RefusalError`. */
-  save(input: Draft | Proposal, retryOf?: string): Promise<Proposal> {
+  save(input: Draft | Proposal, { retryOf, onProgress }: SaveOptions = {}): Promise<Proposal> {
     return this.serial(async () => {
       const proposal = validated('edits' in input ? propose(this.ledger, input) : input);
       if (proposal.changes.length === 0) return proposal;
@@ -58,6 +63,7 @@ export class Replica {
       const founds = verdict.steps.some((step) => step.entity === 'cemetery' && !step.before);
       await this.commit({
         records: verdict.writes,
+        onProgress,
         enqueue: this.isSample ? [] : splitIntoOps(proposal, retryOf),
         dropSave: retryOf,
         copy: founds ? { ready: true } : undefined,
@@ -78,7 +84,7 @@ export class Replica {
   }
 
   retry({ saveId, kind, title, changes }: RejectedSave): Promise<Proposal> {
-    return this.save({ kind, title, changes }, saveId);
+    return this.save({ kind, title, changes }, { retryOf: saveId });
   }
 
   discard(saveId: string): Promise<void> {

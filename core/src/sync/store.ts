@@ -20,6 +20,8 @@ export interface Commit {
   afresh?: boolean;
   remove?: RecordKey[];
   records?: RecordSet;
+  /** Told what share of the records has been written so far. */
+  onProgress?(fraction: number): void;
   enqueue?: Op[];
   /** A null refusal acknowledges the op. */
   settle?: { opId: string; refusal: Refusal | null }[];

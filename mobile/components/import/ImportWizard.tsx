@@ -2,6 +2,7 @@ import type { ImportSettings } from '@cemetery/core/import/readRows';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useImportRun } from '@/hooks/useImport';
 import type { PickedSheet } from '@/repositories/importRepository';
 import { ColumnsStep } from './ColumnsStep';
@@ -19,7 +20,9 @@ export function ImportWizard(): ReactElement {
   if (run.working) {
     return (
       <Screen title="Import" back={false}>
-        <EmptyState title={run.working} text="Keep the app open until this is done." />
+        <EmptyState title={run.working}>
+          <ProgressBar label="Keep the app open until this is done." fraction={run.fraction} />
+        </EmptyState>
       </Screen>
     );
   }
