@@ -39,28 +39,39 @@ export function takeUpAccount(): Promise<void> {
   return CemeteryRepository.resume();
 }
 
-export function useSignIn(): UseMutationResult<void, Error, Credentials> {
+/** True unless the user would rather stay and send what is waiting. */
+async function mayLeaveAccount(): Promise<boolean> {
+  const unsent = await SyncRepository.unsent();
+  return (
+    !unsent ||
+    confirm({
+      title: `${unsent} not sent yet`,
+      message: `What has not been sent is only on this device. It will stay here, and be sent when ${currentSession.get()?.user.email} next signs in on it.`,
+      action: 'Sign out anyway',
+      dismiss: 'Stay signed in',
+      danger: true,
+    })
+  );
+}
+
+/** Its data is false if the user chose to stay with the account that is signed in. */
+export function useSignIn(): UseMutationResult<boolean, Error, Credentials> {
   return useMutation({
-    mutationFn: (credentials: Credentials) =>
-      AccountRepository.signIn(credentials).then(takeUpAccount),
+    mutationFn: async (credentials: Credentials) => {
+      const { user, serverAddress } = currentSession.get() ?? {};
+      const same = user?.email === credentials.email && serverAddress === credentials.serverAddress;
+      if (!same && !(await mayLeaveAccount())) return false;
+      await AccountRepository.signIn(credentials);
+      await takeUpAccount();
+      return true;
+    },
   });
 }
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
-      const unsent = await SyncRepository.unsent();
-      const goAhead =
-        !unsent ||
-        (await confirm({
-          title: `${unsent} not sent yet`,
-          message:
-            'What has not been sent is only on this device. It will stay here, and be sent when you next sign in on it.',
-          action: 'Sign out anyway',
-          dismiss: 'Stay signed in',
-          danger: true,
-        }));
-      if (!goAhead) return;
+      if (!(await mayLeaveAccount())) return;
       await AccountRepository.signOut();
       forgetAccount();
     },

@@ -11,7 +11,7 @@ import { call } from '@cemetery/core/api/endpoint';
 import type { SignInReply } from '@cemetery/core/sync/protocol';
 import type { z } from 'zod';
 import { anonymousApi, api } from '@/lib/api';
-import { currentSession, storeSession } from '@/lib/session';
+import { currentSession, storeSession, type Session } from '@/lib/session';
 import { deviceMemos } from '@/services/database';
 import { defaultServerAddress } from '@/services/serverAddress';
 
@@ -29,9 +29,18 @@ export type PasswordChange = z.input<typeof changePassword.request>;
 export type ResetRequest = z.input<typeof forgotPassword.request> & { serverAddress: string };
 export type PasswordReset = z.input<typeof resetPassword.request> & { serverAddress: string };
 
+/** The session before is ended on its server too, if that can be reached. Nothing waits for it. */
+async function replaceSession(next: Session | null): Promise<void> {
+  const before = currentSession.get();
+  await storeSession(next);
+  if (!before) return;
+  const { serverAddress, refreshToken } = before;
+  call(anonymousApi(serverAddress), logout, { refreshToken }).catch(() => undefined);
+}
+
 async function beginSession(serverAddress: string, reply: SignInReply): Promise<void> {
   await deviceMemos.write(ADDRESS_MEMO, serverAddress);
-  await storeSession({ ...reply, serverAddress });
+  await replaceSession({ ...reply, serverAddress });
 }
 
 export const AccountRepository = {
@@ -48,13 +57,7 @@ export const AccountRepository = {
   },
 
   /** Works offline. The account's records and unsent changes stay on the device, for it alone. */
-  async signOut(): Promise<void> {
-    const session = currentSession.get();
-    if (!session) return;
-    await storeSession(null);
-    const { serverAddress, refreshToken } = session;
-    call(anonymousApi(serverAddress), logout, { refreshToken }).catch(() => undefined);
-  },
+  signOut: (): Promise<void> => replaceSession(null),
 
   changePassword: (passwords: PasswordChange): Promise<unknown> =>
     call(api(), changePassword, passwords),

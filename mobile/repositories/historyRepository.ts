@@ -15,6 +15,11 @@ export const HistoryRepository = {
     if (!before) await SyncRepository.requireSynced();
     const { account, cemeteryId } = replica.copy;
     const recordIds = ids?.slice(0, HISTORY_RECORDS);
-    return call(apiFor(account), getHistory, { cemeteryId, recordIds, before });
+    return call(apiFor(account), getHistory, {
+      cemeteryId,
+      recordIds,
+      before,
+      limit: before ? 200 : 50,
+    });
   },
 };

@@ -45,7 +45,8 @@ export function SignInForm({
     schema: (creating ? registrationSchema : loginSchema).extend({
       serverAddress: serverAddressField,
     }),
-    onSubmit: async (credentials) => signIn.mutate(credentials, { onSuccess: onSignedIn }),
+    onSubmit: async (credentials) =>
+      signIn.mutate(credentials, { onSuccess: (done) => done && onSignedIn() }),
   });
 
   function switchMode(): void {
