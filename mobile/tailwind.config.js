@@ -5,6 +5,7 @@ module.exports = {
   content: { relative: true, files: ['./{app,components}/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  future: { hoverOnlyWhenSupported: true },
   theme: {
     screens: { wide: `${WIDE_SCREEN}px` },
     // Tailwind's reset takes the placeholders' colour from gray-400.

@@ -3,8 +3,12 @@ import type { PartialDate } from '../dates/partialDate';
 import type { FieldsOf } from '../records/types';
 import type { Random } from './random';
 
-const GIVEN_NAMES =
-  'Ada Albert Alice Amos Anna Arthur Beatrice Caleb Clara Cora Daniel Dora Edith Edwin Eliza Elmer Emil Esther Ezra Flora Frank George Grace Hannah Harriet Henry Hiram Ida Inés Isaac Jacob James Jane John José Josiah Lena Lewis Lucy Lydia Mabel Martha Mary Nathan Nellie Olive Oscar Otto Pearl Peter Rose Ruth Samuel Sarah Silas Thomas Viola Walter William Zoë'.split(
+const WOMEN =
+  'Ada Alice Anna Beatrice Clara Cora Dora Edith Eliza Esther Flora Grace Hannah Harriet Ida Inés Jane Lena Lucy Lydia Mabel Martha Mary Nellie Olive Pearl Rose Ruth Sarah Viola Zoë'.split(
+    ' ',
+  );
+const MEN =
+  'Albert Amos Arthur Caleb Daniel Edwin Elmer Emil Ezra Frank George Henry Hiram Isaac Jacob James John José Josiah Lewis Nathan Oscar Otto Peter Samuel Silas Thomas Walter William'.split(
     ' ',
   );
 const SURNAMES =
@@ -29,14 +33,14 @@ const INSCRIPTIONS = [
 const LAST_YEAR = 2024;
 
 export function madeUpSurname(random: Random): string {
-  return random.chance(0.4)
+  return random.chance(0.6)
     ? random.pick(SURNAMES)
     : random.pick(SURNAME_STARTS) + random.pick(SURNAME_ENDS);
 }
 
-function madeUpName(random: Random, surname: string): string {
-  const middle = random.chance(0.5) ? ` ${random.pick(GIVEN_NAMES)}` : '';
-  return `${random.pick(GIVEN_NAMES)}${middle} ${surname}`;
+function madeUpName(random: Random, surname: string, givenNames: string[]): string {
+  const middle = random.chance(0.5) ? ` ${random.pick(givenNames)}` : '';
+  return `${random.pick(givenNames)}${middle} ${surname}`;
 }
 
 /** Older dates are more often a year alone, as on real stones. */
@@ -52,15 +56,16 @@ export function madeUpBurial(random: Random, surname: string): Partial<FieldsOf<
   const age = random.between(1, 96);
   const death = random.chance(0.96) ? madeUpDate(random, deathYear) : null;
   const recent = deathYear > 1940;
+  const woman = random.chance(0.5);
   return {
-    fullName: madeUpName(random, surname),
+    fullName: madeUpName(random, surname, woman ? WOMEN : MEN),
     surname,
-    otherNames: random.chance(0.08) ? `née ${madeUpSurname(random)}` : '',
+    otherNames: woman && age > 20 && random.chance(0.2) ? `née ${madeUpSurname(random)}` : '',
     birth: death && random.chance(0.85) ? madeUpDate(random, deathYear - age) : null,
     death,
     burialDate: death?.day && random.chance(0.6) ? { ...death, day: death.day + 3 } : null,
     remains: deathYear > 1970 && random.chance(0.35) ? 'cremains' : 'casket',
-    veteran: age > 20 && random.chance(0.1),
+    veteran: age > 20 && random.chance(woman ? 0.02 : 0.2),
     funeralHome: recent && random.chance(0.6) ? random.pick(FUNERAL_HOMES) : '',
     officiant: recent && random.chance(0.4) ? `Rev. ${random.pick(SURNAMES)}` : '',
     inscription: random.chance(0.2) ? random.pick(INSCRIPTIONS) : '',
@@ -74,7 +79,7 @@ export function madeUpDeed(
 ): Partial<FieldsOf<'owner'>> {
   const year = random.between(1900, LAST_YEAR);
   return {
-    name: madeUpName(random, surname),
+    name: madeUpName(random, surname, random.pick([WOMEN, MEN])),
     contact: random.chance(0.6)
       ? `${random.between(1, 400)} Example Road, 555-01${random.between(10, 99)}`
       : '',
