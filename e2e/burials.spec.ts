@@ -208,6 +208,7 @@ test('a half-filled form survives Back and a restart, and is gone once saved', a
   await openForm(page, 1, 1);
   await fillBurial(page, { name: 'Amos Whitlock', born: 'Mar 18' });
   await button(page, 'Back').click();
+  await expect(shown(page, 'Not saved yet')).toBeVisible();
   await button(page, 'Add burial').click();
   await expect(field(page, 'Born')).toHaveValue('Mar 18');
   await page.reload();
@@ -323,4 +324,18 @@ test('unplaced burials are recorded, listed by note and placed as a group', asyn
   await expect
     .poll(() => burialsOf(cemetery))
     .toMatchObject([{ cellId: at(3, 3) }, { cellId: at(3, 3) }]);
+});
+
+test('over Standard’s limits a burial can be edited but not added', async ({ page, cemetery }) => {
+  const at = await cemetery.addSection({ rows: 30 });
+  const id = await cemetery.addBurial({ fullName: 'Amos Whitlok', cellId: at(1, 1) });
+  await cemetery.save([{ entity: 'cemetery', id: cemetery.id, set: { tier: 'standard' } }]);
+  await enter(page, cemetery);
+  await page.goto(`/burial/new?cell=${at(1, 2)}`);
+  await button(page, 'See plans').click();
+  await expect(heading(page, 'Plans')).toBeVisible();
+  await page.goto(`/burial/edit?id=${id}`);
+  await field(page, 'Full name').fill('Amos Whitlock');
+  await button(page, 'Save').click();
+  await expect.poll(() => burialsOf(cemetery)).toMatchObject([{ fullName: 'Amos Whitlock' }]);
 });

@@ -61,29 +61,30 @@ export function useBurialForm({
   const save = useSave();
   const [opened] = useState(() => burialEntryOf(replica.ledger, burial));
   const saving = useRef(false);
+  const saved = useRef(false);
   const [initialValues] = useState({ ...opened, ...typed });
 
-  async function store(entry: BurialEntry): Promise<boolean> {
+  async function store(entry: BurialEntry): Promise<void> {
     const { ledger } = replica;
     const { id } = burial;
     const stored = ledger.stored('burial', id);
     const fields = burialFieldsOf(entry, NUMERIC_ORDER);
     const changes = changedFields(burialFieldsOf(opened, NUMERIC_ORDER), fields);
-    if (!stored && !(await isNoTwin(ledger, fields))) return false;
+    if (!stored && !(await isNoTwin(ledger, fields))) return;
 
     const { cellId, remains } = stored ? { ...stored, ...changes } : fields;
     const plot = cellId ? plotAt(ledger, cellId) : undefined;
     const room = plot ? await makeRoom(plot, [{ id, remains }]) : [];
-    if (!room) return false;
+    if (!room) return;
     const others = [...room, ...photoEdits(ledger, entry.photo)];
     const draft = stored
       ? editBurial(stored, changes, others)
       : addBurial(ledger, id, fields, others);
     const place = plot && cellId ? ` in ${cellLabel(ledger, cellId)}` : ', unplaced';
-    if (!(await save(draft, { done: `Saved ${fields.fullName}${place}` }))) return false;
+    if (!(await save(draft, { done: `Saved ${fields.fullName}${place}` }))) return;
+    saved.current = true;
     forget();
     onSaved(fields);
-    return true;
   }
 
   const form = useForm({ initialValues, schema, onSubmit: async () => undefined });
@@ -97,9 +98,9 @@ export function useBurialForm({
   function submit(): void {
     const entry = schema.safeParse(form.values).data;
     if (!entry) return form.submit();
-    if (saving.current) return;
+    if (saving.current || saved.current) return;
     saving.current = true;
-    void store(entry).then((saved) => (saving.current = saved));
+    void store(entry).finally(() => (saving.current = false));
   }
   return [{ ...form, submit }, forget];
 }

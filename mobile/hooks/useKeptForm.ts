@@ -1,6 +1,7 @@
 /** A half-filled form is kept on the device, so that it outlives the camera, a restart and Back. */
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useId, useRef, useState } from 'react';
+import { showToast } from '@/lib/toasts';
 import { useLeaveWarning } from './useLeaveWarning';
 import { useCemetery } from './useLedger';
 
@@ -33,6 +34,18 @@ export function useKeepForm(key: string, typed: object | null): () => void {
       () => setFailed(true),
     );
   }, [memos, key, typed]);
+
+  const unsaved = useRef(false);
+  useEffect(() => {
+    unsaved.current = typed !== null && !failed;
+  });
+  useEffect(
+    () => () => {
+      if (unsaved.current && !finished.current)
+        showToast({ message: 'Not saved yet. Open that form again to finish it.' });
+    },
+    [],
+  );
 
   return () => {
     finished.current = true;

@@ -16,6 +16,8 @@ import { useCemetery } from './useLedger';
 import { useSave } from './useSave';
 
 export const RESTORE_ABILITIES = { burial: 'edit', owner: 'deeds', section: 'sections' } as const;
+/** The next record moves up under the finger, where a second tap would restore it too. */
+const DOUBLE_TAP_MS = 400;
 const SECTION_FIRST = 'If the section was deleted, restore that first.';
 
 async function burialDraft(ledger: Ledger, burial: Burial): Promise<Draft | null> {
@@ -81,6 +83,6 @@ export function useRestore(): (item: DeletedItem) => Promise<void> {
     const draft = await draftFor(ledger, item);
     const name = item.entity === 'burial' ? item.record.fullName : item.record.name;
     if (draft && (await save(draft))) showToast({ message: `Restored ${name}` });
-    busy.current = false;
+    setTimeout(() => (busy.current = false), DOUBLE_TAP_MS);
   };
 }

@@ -53,7 +53,13 @@ export function SetOwnerForm({ title, cellIds, kind = null, chooser }: Props): R
   // The form's own save must not redraw it as a transfer while the screen slides away.
   const [savedPlots, setSavedPlots] = useState<typeof current | null>(null);
   const plots = savedPlots ?? current;
-  const [initialValues] = useState({ ...blankOwnerEntry(nextDeedNumber(ledger)), kind });
+  const held = plots.some(({ ownerIds }) => ownerIds.length > 0);
+  const [initialValues] = useState({
+    ...blankOwnerEntry(nextDeedNumber(ledger)),
+    kind,
+    // A sale usually takes up its reservation, while a transfer leaves it standing.
+    releaseReservations: !held,
+  });
 
   const form = useForm({
     initialValues,
@@ -71,7 +77,6 @@ export function SetOwnerForm({ title, cellIds, kind = null, chooser }: Props): R
   const allowLeaving = useLeaveWarning(form.dirty);
 
   const { values, errors, submitCount } = form;
-  const held = plots.some(({ ownerIds }) => ownerIds.length > 0);
   const replaced = holdersReplaced(plots, values).map((id) =>
     deedTitle(ledger.stored('owner', id)),
   );
