@@ -1,7 +1,7 @@
 /** A date field: its text, its Day / Month / Year switch and its "about" tick, kept in step. */
 import { z } from 'zod';
 import { parseDate, type DateReading, type NumericOrder } from './parseDate';
-import { formatDate, precisionOf, type DatePrecision, type PartialDate } from './partialDate';
+import { formatDate, precisionOf, type PartialDate } from './partialDate';
 
 export const dateEntrySchema = z.object({
   text: z.string(),
