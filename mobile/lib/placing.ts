@@ -1,6 +1,6 @@
 import { Signal } from './signal';
 
-export interface Placing {
+interface Placing {
   burialIds: string[];
   /** Who is waiting for a plot: "Ida Fenwick", or "12 burials". */
   description: string;
