@@ -28,14 +28,14 @@ export function squareOfCell(section: Section, cellId: string): Square {
 }
 
 export function blockAround(squares: readonly Square[]): Block {
-  const xs = squares.map(({ x }) => x);
-  const ys = squares.map(({ y }) => y);
-  return {
-    left: Math.min(...xs),
-    top: Math.min(...ys),
-    right: Math.max(...xs),
-    bottom: Math.max(...ys),
-  };
+  const block = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (const { x, y } of squares) {
+    block.left = Math.min(block.left, x);
+    block.top = Math.min(block.top, y);
+    block.right = Math.max(block.right, x);
+    block.bottom = Math.max(block.bottom, y);
+  }
+  return block;
 }
 
 export function squaresOfPlot(ledger: Ledger, section: Section, cellId: string): Square[] {

@@ -1,8 +1,9 @@
 import { colLabel, rowLabel } from '@cemetery/core/grid/labels';
 import { colAtX, rowAtY } from '@cemetery/core/grid/orientation';
+import type { Block } from '@cemetery/core/grid/squares';
 import type { Section } from '@cemetery/core/records/types';
 import { memo, type ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, FONTS } from '@/constants/theme';
 import type { MapCamera } from '@/hooks/useMapCamera';
 import { GAP, type Point, type Size } from '@/lib/map/camera';
@@ -12,14 +13,16 @@ import { Layer } from './Layer';
 const LINE = 20;
 const LETTER = 9;
 const STRIDES = [1, 2, 5, 10, 20, 50, 100];
-const LABEL = {
-  position: 'absolute',
-  color: COLORS.umber,
-  fontFamily: FONTS.serif,
-  fontSize: 16,
-  lineHeight: LINE,
-  textAlign: 'center',
-} as const;
+const { heading } = StyleSheet.create({
+  heading: {
+    position: 'absolute',
+    color: COLORS.umber,
+    fontFamily: FONTS.serif,
+    fontSize: 16,
+    lineHeight: LINE,
+    textAlign: 'center',
+  },
+});
 
 function widthOf(label: string): number {
   return label.length * (/\d/.test(label) ? LETTER : LETTER + 3) + 8;
@@ -56,7 +59,7 @@ export const HeadingRun = memo(function HeadingRun(props: RunProps) {
       top: (across ? 0 : middle) - LINE / 2,
     };
     labels.push(
-      <Text key={at} allowFontScaling={false} style={[LABEL, place, { width }]}>
+      <Text key={at} allowFontScaling={false} style={[heading, place, { width }]}>
         {across ? colLabel(section, count) : rowLabel(section, count)}
       </Text>,
     );
@@ -64,46 +67,50 @@ export const HeadingRun = memo(function HeadingRun(props: RunProps) {
   return <>{labels}</>;
 });
 
-interface Props {
-  section: Section;
+interface StripProps extends Omit<RunProps, 'first' | 'last'> {
   camera: MapCamera;
-  tiling: Tiling;
-  pitch: Size;
   origin: Point;
+  /** The first and last square of each run, as text so that equal lists don't render again. */
+  runs: string;
 }
 
+const Strip = memo(function Strip({ camera, origin, runs, ...run }: StripProps) {
+  const across = run.axis === 'x';
+  return (
+    <View
+      testID={across ? 'plot-headings' : 'row-headings'}
+      style={[
+        { position: 'absolute', overflow: 'hidden' },
+        across
+          ? { left: origin.x, right: 0, top: 0, height: origin.y }
+          : { top: origin.y, bottom: 0, left: 0, width: origin.x },
+      ]}
+    >
+      <Layer
+        camera={camera}
+        drawnZoom={run.zoom}
+        pinned={across ? { y: origin.y / 2 + 3 } : { x: origin.x / 2 + 2 }}
+      >
+        {runs.split(' ').map((span) => {
+          const [first = 0, last = 0] = span.split('-').map(Number);
+          return <HeadingRun key={span} first={first} last={last} {...run} />;
+        })}
+      </Layer>
+    </View>
+  );
+});
+
 /** Plot numbers along the top and rows down the left, staying in view as the map moves. */
-export function Headings({ section, camera, tiling, pitch, origin }: Props): ReactElement {
-  const { zoom, tiles } = tiling;
-  const runs = (axis: 'x' | 'y'): ReactElement[] =>
-    Array.from(
-      new Map(
-        tiles.map((tile) => (axis === 'x' ? [tile.left, tile.right] : [tile.top, tile.bottom])),
-      ),
-      ([first, last]) => (
-        <HeadingRun key={first} {...{ section, axis, first, last, pitch, zoom }} />
-      ),
-    );
+export function Headings({
+  tiling: { zoom, tiles },
+  ...strip
+}: Pick<StripProps, 'section' | 'camera' | 'pitch' | 'origin'> & { tiling: Tiling }): ReactElement {
+  const runsOf = (from: keyof Block, to: keyof Block): string =>
+    [...new Set(tiles.map((tile) => `${tile[from]}-${tile[to]}`))].sort().join(' ');
   return (
     <>
-      <View
-        testID="plot-headings"
-        className="absolute right-0 top-0 overflow-hidden"
-        style={{ left: origin.x, height: origin.y }}
-      >
-        <Layer camera={camera} drawnZoom={zoom} pinned={{ y: origin.y / 2 + 3 }}>
-          {runs('x')}
-        </Layer>
-      </View>
-      <View
-        testID="row-headings"
-        className="absolute bottom-0 left-0 overflow-hidden"
-        style={{ top: origin.y, width: origin.x }}
-      >
-        <Layer camera={camera} drawnZoom={zoom} pinned={{ x: origin.x / 2 + 2 }}>
-          {runs('y')}
-        </Layer>
-      </View>
+      <Strip axis="x" zoom={zoom} runs={runsOf('left', 'right')} {...strip} />
+      <Strip axis="y" zoom={zoom} runs={runsOf('top', 'bottom')} {...strip} />
     </>
   );
 }

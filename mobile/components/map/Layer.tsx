@@ -1,10 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { MapCamera } from '@/hooks/useMapCamera';
 
 /** It has no size, so it scales about the corner that its children are measured from. */
-const ANCHOR = { position: 'absolute', width: 0, height: 0 } as const;
+const { anchor } = StyleSheet.create({
+  anchor: {
+    position: 'absolute',
+    width: 0,
+    height: 0,
+    // The browser then moves the finished picture instead of painting it again.
+    ...(Platform.OS === 'web' && { willChange: 'transform' }),
+  },
+});
 
 interface Props {
   camera: MapCamera;
@@ -35,11 +43,11 @@ export function Layer({
     ],
   }));
   return (
-    <Animated.View style={[ANCHOR, moved]}>
+    <Animated.View style={[anchor, moved]}>
       <View
         key={drawnZoom}
-        className="web:will-change-transform"
-        style={[ANCHOR, { transform: [{ scale: 1 / drawnZoom }] }]}
+
+        style={[anchor, { transform: [{ scale: 1 / drawnZoom }] }]}
       >
         {children}
       </View>

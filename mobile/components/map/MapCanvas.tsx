@@ -4,10 +4,8 @@ import {
   cellIdOfSquare,
   squaresOfPlot,
   wholePlots,
-  type Block,
 } from '@cemetery/core/grid/squares';
-import { squareIndex, type Survey } from '@cemetery/core/grid/survey';
-import { positionOf } from '@cemetery/core/ids';
+import type { Survey } from '@cemetery/core/grid/survey';
 import type { Ledger } from '@cemetery/core/records/ledger';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, Text, View } from 'react-native';
@@ -15,21 +13,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useLatest } from '@/hooks/useLatest';
-import { useMapCamera, useTiling } from '@/hooks/useMapCamera';
+import { useMapCamera } from '@/hooks/useMapCamera';
 import { useMapControls, type MapEvents } from '@/hooks/useMapControls';
 import type { Choice } from '@/hooks/useMapState';
-import {
-  boxOf,
-  centredOn,
-  confined,
-  openingCamera,
-  PITCH,
-  revealing,
-  type Size,
-} from '@/lib/map/camera';
-import { Headings, headingsOrigin } from './Headings';
-import { Layer } from './Layer';
-import { MapTile } from './MapTile';
+import { centredOn, confined, openingCamera, PITCH, revealing, type Size } from '@/lib/map/camera';
+import { headingsOrigin } from './Headings';
+import { MapPicture } from './MapPicture';
 import { MapToolbar, TOOLBAR_HEIGHT } from './MapToolbar';
 
 const RIGHT_MARGIN = 6;
@@ -70,7 +59,6 @@ export function MapCanvas(props: Props): ReactElement {
     const opening = openingCamera(stage, section.corner);
     return chosen ? centredOn(stage, chosen, Math.max(opening.zoom, 1)) : opening;
   });
-  const tiling = useTiling(stage, camera);
   const view = useRef<View>(null);
   const selecting = selection !== null;
   const controls = useMapControls({ ...events, view, camera, stage, origin, selecting, chosen });
@@ -85,20 +73,10 @@ export function MapCanvas(props: Props): ReactElement {
   );
   useEffect(keepInSight, [keepInSight, choice, stage]);
 
-  const scene = useMemo(
-    () => ({ ledger, survey, pitch, zoom: tiling.zoom }),
-    [ledger, survey, pitch, tiling.zoom],
+  const ringed = useMemo(
+    () => selection ?? wholePlots(ledger, section, choice ? [choice.cellId] : []),
+    [ledger, section, choice, selection],
   );
-  const marked = useMemo(() => {
-    const cellIds = selection ?? (choice ? wholePlots(ledger, section, [choice.cellId]) : []);
-    const positions = Array.from(cellIds, positionOf);
-    return new Set(positions.map(({ row, col }) => squareIndex(section, row, col)));
-  }, [ledger, section, choice, selection]);
-
-  const outline = (block: Block, look: string): ReactElement => {
-    const { x, y, width, height } = boxOf(pitch, block, tiling.zoom);
-    return <View className={`absolute ${look}`} style={{ left: x, top: y, width, height }} />;
-  };
   const { cursor, sweep } = controls;
   return (
     <>
@@ -115,27 +93,10 @@ export function MapCanvas(props: Props): ReactElement {
           style={{ marginRight: RIGHT_MARGIN }}
         >
           <View aria-hidden className="flex-1" style={{ pointerEvents: 'none' }}>
-            <Headings {...{ section, camera, tiling, pitch, origin }} />
-            <View
-              testID="ground"
-              className="absolute bottom-0 right-0 overflow-hidden"
-              style={{ left: origin.x, top: origin.y }}
-            >
-              <Layer camera={camera} drawnZoom={tiling.zoom}>
-                {tiling.tiles.map((tile) => (
-                  <MapTile
-                    key={tile.key}
-                    scene={scene}
-                    block={tile}
-                    marked={marked}
-                    ticked={selecting}
-                  />
-                ))}
-                {sweep && outline(sweep, 'rounded-lg border-2 border-moss bg-moss/30')}
-                {cursor &&
-                  outline(blockAround([cursor]), 'rounded-lg border-4 border-dashed border-ink')}
-              </Layer>
-            </View>
+            <MapPicture
+              {...{ ledger, survey, camera, stage, origin, ringed, selecting, sweep }}
+              cursor={cursor && blockAround([cursor])}
+            />
           </View>
         </View>
       </GestureDetector>
