@@ -3,7 +3,7 @@ import { colAtX, rowAtY } from '@cemetery/core/grid/orientation';
 import type { Block } from '@cemetery/core/grid/squares';
 import type { Section } from '@cemetery/core/records/types';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { COLORS, FONTS } from '@/constants/theme';
 import type { MapCamera } from '@/hooks/useMapCamera';
 import { GAP, type Point, type Size } from '@/lib/map/camera';
@@ -13,16 +13,14 @@ import { Layer } from './Layer';
 const LINE = 20;
 const LETTER = 9;
 const STRIDES = [1, 2, 5, 10, 20, 50, 100];
-const { heading } = StyleSheet.create({
-  heading: {
-    position: 'absolute',
-    color: COLORS.umber,
-    fontFamily: FONTS.serif,
-    fontSize: 16,
-    lineHeight: LINE,
-    textAlign: 'center',
-  },
-});
+const LABEL = {
+  position: 'absolute',
+  color: COLORS.umber,
+  fontFamily: FONTS.serif,
+  fontSize: 16,
+  lineHeight: LINE,
+  textAlign: 'center',
+} as const;
 
 function widthOf(label: string): number {
   return label.length * (/\d/.test(label) ? LETTER : LETTER + 3) + 8;
@@ -59,7 +57,7 @@ export const HeadingRun = memo(function HeadingRun(props: RunProps) {
       top: (across ? 0 : middle) - LINE / 2,
     };
     labels.push(
-      <Text key={at} allowFontScaling={false} style={[heading, place, { width }]}>
+      <Text key={at} allowFontScaling={false} style={[LABEL, place, { width }]}>
         {across ? colLabel(section, count) : rowLabel(section, count)}
       </Text>,
     );

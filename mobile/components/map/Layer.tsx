@@ -1,18 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { MapCamera } from '@/hooks/useMapCamera';
 
 /** It has no size, so it scales about the corner that its children are measured from. */
-const { anchor } = StyleSheet.create({
-  anchor: {
-    position: 'absolute',
-    width: 0,
-    height: 0,
-    // The browser then moves the finished picture instead of painting it again.
-    ...(Platform.OS === 'web' && { willChange: 'transform' }),
-  },
-});
+const ANCHOR = {
+  position: 'absolute',
+  width: 0,
+  height: 0,
+  // The browser then moves the finished picture instead of painting it again.
+  ...(Platform.OS === 'web' && { willChange: 'transform' }),
+} as const;
 
 interface Props {
   camera: MapCamera;
@@ -43,11 +41,11 @@ export function Layer({
     ],
   }));
   return (
-    <Animated.View style={[anchor, moved]}>
+    <Animated.View style={[ANCHOR, moved]}>
       <View
         key={drawnZoom}
 
-        style={[anchor, { transform: [{ scale: 1 / drawnZoom }] }]}
+        style={[ANCHOR, { transform: [{ scale: 1 / drawnZoom }] }]}
       >
         {children}
       </View>

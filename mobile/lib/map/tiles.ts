@@ -7,7 +7,7 @@ import { nearestSquare, squareUnder, type Camera, type Stage } from './camera';
 
 const TILE_SIDE = 160;
 /** How far beyond the window tiles are made ready. */
-const MARGIN = 170;
+const MARGIN = 120;
 
 export interface Tile extends Block {
   key: string;
