@@ -15,7 +15,7 @@ export const currentSession = new Signal<Session | null>(null);
  * restore from a backup older than the account.
  */
 export function accountOf({ serverId, user }: Session): string {
-  return `${serverId} ${user.email}`;
+  return `${serverId} ${user.id}`;
 }
 
 export async function loadSession(): Promise<void> {

@@ -89,6 +89,10 @@ test('an account is deleted only once its cemeteries are', async () => {
   expect([await statusWith(keeper.session), (await login(keeper.user.email)).status]).toEqual([
     401, 401,
   ]);
+  // Phones find their copies by the id, so a newcomer with the address must get another.
+  expect((await signUp(server.url, 'Newcomer', keeper.user.email)).user.id).not.toBe(
+    keeper.user.id,
+  );
 });
 
 test.each([

@@ -50,8 +50,11 @@ export async function ensureCopy(
 
 export function wipeCopy(database: Database, copyId: number): Promise<void> {
   return database.transaction(async (sql) => {
+    // Otherwise the deleted rows would stay readable in the file.
+    await sql.all('PRAGMA secure_delete = ON');
     for (const table of ['records', 'ops', 'memos'])
       await sql.run(`DELETE FROM ${table} WHERE copy_id = ?`, [copyId]);
     await sql.run('DELETE FROM copies WHERE id = ?', [copyId]);
+    await sql.all('PRAGMA secure_delete = OFF');
   });
 }

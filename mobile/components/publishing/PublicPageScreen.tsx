@@ -1,21 +1,20 @@
 import type { Publication, Publishing } from '@cemetery/core/api/publishing';
 import { countOf } from '@cemetery/core/text/phrases';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
+import { AwaitingServer } from '@/components/shell/AwaitingServer';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { LabelledValue } from '@/components/ui/LabelledValue';
 import { Text } from '@/components/ui/Text';
 import { useChangePublishing, usePublishing } from '@/hooks/usePublishing';
 import { confirm } from '@/lib/dialogs';
+import { formatMoment } from '@/lib/moments';
 
 function describe({ publishedAt, burials, photos }: Publication): string {
-  const when = format(new Date(publishedAt), "d MMM yyyy 'at' h:mm aaa");
-  return `${when}, with ${countOf(burials, 'burial')} and ${countOf(photos, 'photo')}`;
+  return `${formatMoment(publishedAt)}, with ${countOf(burials, 'burial')} and ${countOf(photos, 'photo')}`;
 }
 
 function LeftOut({ mayBeLiving, photosWaiting }: Publication): ReactElement {
@@ -87,21 +86,12 @@ function Controls({ address, publication }: Publishing): ReactElement {
 }
 
 export function PublicPageScreen(): ReactElement {
-  const { data, error, isFetching, refetch } = usePublishing();
+  const query = usePublishing();
+  const { data } = query;
   if (!data) {
     return (
       <Screen title="Public page">
-        {error && !isFetching ? (
-          <EmptyState
-            icon="cloud-offline-outline"
-            title="This needs the server"
-            text={error.message}
-          >
-            <Button label="Try again" onPress={() => void refetch()} />
-          </EmptyState>
-        ) : (
-          <EmptyState title="Asking the server…" />
-        )}
+        <AwaitingServer query={query} />
       </Screen>
     );
   }

@@ -32,7 +32,7 @@ function Members(): ReactElement {
       <Card title="Hand over">
         <Text>
           Your successor gets a link and becomes the keeper on accepting it. You then stay on as a
-          volunteer, if a seat is free.
+          volunteer.
         </Text>
         {offer && <InvitationRow {...offer} />}
         <InviteForm role="keeper" />
