@@ -57,7 +57,7 @@ module.exports = {
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '^mobile/(test|dist|\\.expo)/' },
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: require('node:path').join(__dirname, 'mobile/tsconfig.json') },
+    tsConfig: { fileName: `${__dirname}/mobile/tsconfig.json` },
     enhancedResolveOptions: {
       exportsFields: ['exports'],
       conditionNames: ['import', 'require', 'node', 'default'],
