@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
 import {
   useAnimatedReaction,
   useSharedValue,
@@ -7,12 +7,16 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Camera, Stage } from '@/lib/map/camera';
-import { nextTiling, type Tiling } from '@/lib/map/tiles';
+import { AT_REST, nextTiling, type Tiling } from '@/lib/map/tiles';
 
 const GLIDE = { duration: 200 };
 /** Tiles are redrawn once the zoom has rested this long, or has stretched them this far. */
 const REST_MS = 70;
 const MOST_STRETCH = 1.6;
+/** Tiles made ready for a pan are let go once the map has stood still this long. */
+const STILL_MS = 1_000;
+
+type Timer = ReturnType<typeof setTimeout>;
 
 export interface MapCamera {
   start: Camera;
@@ -59,19 +63,22 @@ export function useMapCamera(opening: () => Camera): MapCamera {
 
 /** The tiles to draw, following the camera. */
 export function useTiling(stage: Stage, { x, y, zoom, start }: MapCamera): Tiling {
-  const [tiling, setTiling] = useState(() => nextTiling(stage, start, start.zoom));
-  const latest = useRef({ stage, camera: start, tiling });
-  const pending = useRef<{ frame?: number; rest?: ReturnType<typeof setTimeout> }>({});
+  const [tiling, setTiling] = useState(() => nextTiling(stage, start, start.zoom, AT_REST));
+  const latest = useRef({ stage, camera: start, heading: AT_REST, tiling });
+  const pending = useRef<{ frame?: number; rest?: Timer; still?: Timer }>({});
 
   const follow = useMemo(() => {
     function update(rested: boolean): void {
-      const { stage, camera, tiling: before } = latest.current;
+      const { stage, camera, heading, tiling: before } = latest.current;
       const stretch = Math.max(camera.zoom / before.zoom, before.zoom / camera.zoom);
       const drawnZoom = rested || stretch > MOST_STRETCH ? camera.zoom : before.zoom;
-      const next = nextTiling(stage, camera, drawnZoom, before);
+      const next = nextTiling(stage, camera, drawnZoom, heading, before);
       latest.current.tiling = next;
-      if (next !== before) setTiling(next);
-      if (!next.complete) updateNextFrame();
+      if (next === before) return;
+      // A transition is drawn in slices, between frames.
+      if (!next.urgent) return startTransition(() => setTiling(next));
+      setTiling(next);
+      updateNextFrame();
     }
     function updateNextFrame(): void {
       pending.current.frame ??= requestAnimationFrame(() => {
@@ -80,9 +87,18 @@ export function useTiling(stage: Stage, { x, y, zoom, start }: MapCamera): Tilin
       });
     }
     return (camera: Camera): void => {
-      if (camera.zoom !== latest.current.camera.zoom) {
+      const last = latest.current.camera;
+      if (camera.zoom !== last.zoom) {
+        latest.current.heading = AT_REST;
         clearTimeout(pending.current.rest);
         pending.current.rest = setTimeout(() => update(true), REST_MS);
+      } else if (camera.x !== last.x || camera.y !== last.y) {
+        latest.current.heading = { x: last.x - camera.x, y: last.y - camera.y };
+        clearTimeout(pending.current.still);
+        pending.current.still = setTimeout(() => {
+          latest.current.heading = AT_REST;
+          update(true);
+        }, STILL_MS);
       }
       latest.current.camera = camera;
       updateNextFrame();
@@ -101,6 +117,7 @@ export function useTiling(stage: Stage, { x, y, zoom, start }: MapCamera): Tilin
   useEffect(
     () => () => {
       clearTimeout(pending.current.rest);
+      clearTimeout(pending.current.still);
       if (pending.current.frame !== undefined) cancelAnimationFrame(pending.current.frame);
       pending.current = {};
     },

@@ -18,8 +18,16 @@ jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync() {
     const sqlite = new (jest.requireActual('better-sqlite3'))(':memory:');
     return {
-      runAsync: async (sql, params) => sqlite.prepare(sql).run(...params),
-      getAllAsync: async (sql, params) => sqlite.prepare(sql).all(...params),
+      async prepareAsync(sql) {
+        const statement = sqlite.prepare(sql);
+        return {
+          finalizeAsync: async () => undefined,
+          async executeAsync(params) {
+            const rows = statement[statement.reader ? 'all' : 'run'](...params);
+            return { getAllAsync: async () => rows };
+          },
+        };
+      },
     };
   },
 }));

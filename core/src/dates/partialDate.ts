@@ -114,8 +114,11 @@ export function formatLifespan({ birth, death, burialDate }: LifeDates): string 
 
 /** "1912", "1912-03", "1912-03-04" or "~1850": the form used in databases and data files. */
 export function encodeDate({ year, month, day, about }: PartialDate): string {
-  const part = (value?: number): string => (value ? `-${value < 10 ? '0' : ''}${value}` : '');
-  return `${about ? '~' : ''}${year}${part(month)}${part(day)}`;
+  return `${about ? '~' : ''}${year}${encodePart(month)}${encodePart(day)}`;
+}
+
+function encodePart(value?: number): string {
+  return value ? `-${value < 10 ? '0' : ''}${value}` : '';
 }
 
 export function decodeDate(text: string): PartialDate {

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, View, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   SlideInDown,
@@ -28,13 +28,13 @@ const SHEET = {
 interface Props {
   /** Under the handle. Pulling either of them down closes the sheet. */
   header: ReactNode;
-  onHeight(height: number): void;
+  onLayout(event: LayoutChangeEvent): void;
   onClose(): void;
   children: ReactNode;
 }
 
 /** Lies over the foot of the map, which can still be moved and tapped above it. */
-export function BottomSheet({ header, onHeight, onClose, children }: Props): ReactElement {
+export function BottomSheet({ header, onLayout, onClose, children }: Props): ReactElement {
   // The second half of a double tap on the map must not press a button that has just appeared.
   const [settled, setSettled] = useState(false);
   useEffect(() => {
@@ -60,7 +60,7 @@ export function BottomSheet({ header, onHeight, onClose, children }: Props): Rea
     <Animated.View
       entering={ENTRANCE}
       style={[SHEET, { pointerEvents: settled ? 'auto' : 'none' }, pulled]}
-      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      onLayout={onLayout}
     >
       <View role="region" aria-label="Plot" className="shrink" onAccessibilityEscape={onClose}>
         <GestureDetector gesture={gesture}>

@@ -49,9 +49,11 @@ export function SectionMap({ ledger, section, state }: Props): ReactElement {
   const [listed, setListed] = useState(false);
   const [card, measureCard] = useSize();
   const [foot, measureFoot] = useSize();
-  const [sheetHeight, setSheetHeight] = useState(0);
+  const [sheet, measureSheet] = useSize();
   const sheetOpen = choice !== null && !wide;
-  const covered = sheetOpen ? Math.max(0, sheetHeight + ABOVE_SHEET - (foot?.height ?? 0)) : 0;
+  const covered = sheetOpen
+    ? Math.max(0, (sheet?.height ?? 0) + ABOVE_SHEET - (foot?.height ?? 0))
+    : 0;
   useBackButton(waiting ? () => placing.set(null) : choice || selection ? dismiss : null);
 
   function press(cellId: string): void {
@@ -147,7 +149,7 @@ export function SectionMap({ ledger, section, state }: Props): ReactElement {
         </View>
       )}
       {sheetOpen && (
-        <BottomSheet header={header} onHeight={setSheetHeight} onClose={dismiss}>
+        <BottomSheet header={header} onLayout={measureSheet} onClose={dismiss}>
           {body}
         </BottomSheet>
       )}

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -15,10 +16,11 @@ export const TABS: { name: string; label: string; icon: IconName; chosenIcon: Ic
 
 /** Our own, because the stock bar has a fixed height that cuts off large text. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const covered = !useIsFocused();
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-bar bg-card"
+      className={`flex-row border-t border-bar bg-card ${covered ? 'web:invisible' : ''}`}
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {TABS.map(({ name, label, icon, chosenIcon }) => {
