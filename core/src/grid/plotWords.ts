@@ -3,7 +3,7 @@ import type { Ledger } from '../records/ledger';
 import { deedTitle } from '../records/names';
 import type { Capacity } from '../records/types';
 import { BURIALS_ALLOWED, fitsCapacity } from '../rules/capacity';
-import { countOf, listInWords } from '../text/phrases';
+import { countOf, dotted, listInWords } from '../text/phrases';
 import { surnameOf } from '../text/surname';
 import { cellLabel, colLabel, rowLabel } from './labels';
 import { plotAt, type Plot } from './plots';
@@ -87,5 +87,5 @@ export function describeSquare(ledger: Ledger, cellId: string): [label: string, 
       ? plot.burials.map(({ fullName }) => fullName)
       : plot.ownerIds.map((id) => deedTitle(ledger.stored('owner', id)));
   const joined = plot.cells.length > 1 && `${plot.cells.length} graves`;
-  return [plot.label, [status, joined, listInWords(names, 3)].filter(Boolean).join(' · ')];
+  return [plot.label, dotted(status, joined, listInWords(names, 3))];
 }

@@ -18,7 +18,7 @@ export interface Draft {
 }
 
 /** Equality for field values: scalars, dates and lists of ids. */
-export function sameValue(a: unknown, b: unknown): boolean {
+function sameValue(a: unknown, b: unknown): boolean {
   if (a === b) return true;
   if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) return false;
   const within = (x: Values, y: Values): boolean =>

@@ -6,6 +6,7 @@ import { positionOf } from '../ids';
 import type { Ledger } from '../records/ledger';
 import type { Burial } from '../records/types';
 import { markup, type Markup } from '../text/html';
+import { dotted } from '../text/phrases';
 import {
   fitsOnePage,
   lines,
@@ -74,7 +75,7 @@ function detailsOf(burial: Burial): string {
     ['Funeral home', burial.funeralHome],
     ['Officiant', burial.officiant],
   ]);
-  return oneLine([burial.veteran && 'Veteran', facts].filter(Boolean).join(' · '));
+  return oneLine(dotted(burial.veteran && 'Veteran', facts));
 }
 
 function indented(block: Block, beside = ''): Block {

@@ -2,12 +2,8 @@ import { formatLifespan } from '../dates/partialDate';
 import { plotLabel, plotsOfOwner } from '../grid/plots';
 import type { Ledger } from '../records/ledger';
 import type { Burial, Owner } from '../records/types';
-import { countOf, listInWords } from '../text/phrases';
+import { countOf, dotted, listInWords } from '../text/phrases';
 import type { Hit } from './search';
-
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** The label of a burial's plot, or what is known of its place. */
 export function placeOf(ledger: Ledger, { cellId, locationNote }: Burial): string {

@@ -16,3 +16,8 @@ export function listInWords(items: readonly string[], most = 6): string {
   if (shown.length < 2) return shown.join('');
   return `${shown.slice(0, -1).join(', ')} and ${shown[shown.length - 1]}`;
 }
+
+/** "Single plot · full", leaving out the parts that are empty. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -4,7 +4,7 @@ import { cellLabel } from '@cemetery/core/grid/labels';
 import { plotAt } from '@cemetery/core/grid/plots';
 import type { Ledger } from '@cemetery/core/records/ledger';
 import type { Burial } from '@cemetery/core/records/types';
-import { dotted } from '@cemetery/core/search/describe';
+import { dotted } from '@cemetery/core/text/phrases';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DeletedNotice } from '@/components/deleted/DeletedNotice';

@@ -1,9 +1,9 @@
 import { deletedItems, type DeletedItem } from '@cemetery/core/actions/deleted';
 import { listCells } from '@cemetery/core/grid/labels';
 import type { Ledger } from '@cemetery/core/records/ledger';
-import { deedName, describeBurial, dotted } from '@cemetery/core/search/describe';
+import { deedName, describeBurial } from '@cemetery/core/search/describe';
 import { matches, queryOf, searchable } from '@cemetery/core/search/words';
-import { countOf } from '@cemetery/core/text/phrases';
+import { countOf, dotted } from '@cemetery/core/text/phrases';
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';

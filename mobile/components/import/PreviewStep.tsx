@@ -12,7 +12,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useLedger } from '@/hooks/useLedger';
-import { ListCard } from './ListCard';
+import { ListCard } from '@/components/ui/ListCard';
 import { OutcomeBadge, RowLine } from './RowLine';
 import { RowLists } from './RowLists';
 import { Tally } from './Tally';

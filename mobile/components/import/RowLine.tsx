@@ -1,5 +1,6 @@
 import { formatLifespan } from '@cemetery/core/dates/partialDate';
 import type { Outcome, PlannedRow } from '@cemetery/core/import/plan';
+import { dotted } from '@cemetery/core/text/phrases';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -31,7 +32,7 @@ export function RowLine({
     <View className="flex-row items-start gap-2 border-t border-linen pt-2">
       <View className="flex-1">
         <Text variant="strong">{row.person.fullName || 'No name'}</Text>
-        <Text tone="quiet">{details.filter(Boolean).join(' · ')}</Text>
+        <Text tone="quiet">{dotted(...details)}</Text>
         {Boolean(remarks) && <Text tone={outcome === 'error' ? 'danger' : 'umber'}>{remarks}</Text>}
       </View>
       {children}

@@ -3,7 +3,7 @@ import type { SheetRow } from '@cemetery/core/import/sheet';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { ListCard } from './ListCard';
+import { ListCard } from '@/components/ui/ListCard';
 import { RowLine } from './RowLine';
 
 interface Props {

@@ -11,7 +11,7 @@ import { useLedger } from '@/hooks/useLedger';
 import { confirm } from '@/lib/dialogs';
 import { goHome } from '@/lib/navigation';
 import { showToast } from '@/lib/toasts';
-import { ListCard } from './ListCard';
+import { ListCard } from '@/components/ui/ListCard';
 import { RowLists } from './RowLists';
 import { Tally } from './Tally';
 

@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DeletedNotice } from '@/components/deleted/DeletedNotice';
-import { ListCard } from '@/components/import/ListCard';
+import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';

@@ -4,10 +4,10 @@ import { listCells } from '@cemetery/core/grid/labels';
 import type { Ledger } from '@cemetery/core/records/ledger';
 import { deedTitle } from '@cemetery/core/records/names';
 import type { Owner, Transfer } from '@cemetery/core/records/types';
-import { dotted } from '@cemetery/core/search/describe';
+import { dotted } from '@cemetery/core/text/phrases';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ListCard } from '@/components/import/ListCard';
+import { ListCard } from '@/components/ui/ListCard';
 import { RecordRow } from '@/components/ui/RecordRow';
 
 const VERBS = { transfer: 'Transferred', correction: 'Corrected' };

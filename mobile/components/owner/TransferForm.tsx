@@ -1,10 +1,9 @@
 import { plotsOfOwner, type Plot } from '@cemetery/core/grid/plots';
 import type { Owner } from '@cemetery/core/records/types';
-import { dotted } from '@cemetery/core/search/describe';
-import { listInWords } from '@cemetery/core/text/phrases';
+import { dotted, listInWords } from '@cemetery/core/text/phrases';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ListCard } from '@/components/import/ListCard';
+import { ListCard } from '@/components/ui/ListCard';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { useCemetery } from '@/hooks/useLedger';
 import { SetOwnerForm } from './SetOwnerForm';

@@ -5,7 +5,7 @@ import { graveWords, remainsSummary } from '@cemetery/core/grid/plotWords';
 import type { Ledger } from '@cemetery/core/records/ledger';
 import type { Burial } from '@cemetery/core/records/types';
 import { compareText } from '@cemetery/core/text/fold';
-import { countOf } from '@cemetery/core/text/phrases';
+import { countOf, dotted } from '@cemetery/core/text/phrases';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -16,10 +16,6 @@ import { Text } from '@/components/ui/Text';
 
 /** A common grave can hold thousands. */
 const BURIALS_AT_ONCE = 30;
-
-function dotted(...parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 function yearOf({ death, burialDate }: Burial): number {
   return (death ?? burialDate)?.year ?? Number.MAX_SAFE_INTEGER;

@@ -7,7 +7,7 @@ export type SqlValue = string | number | null;
 /** Well under either engine's limit on the parameters of one statement. */
 const VALUES_PER_STATEMENT = 10_000;
 
-export function snakeCase(name: string): string {
+function snakeCase(name: string): string {
   return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 

@@ -1,7 +1,7 @@
 import { formatCount } from '@cemetery/core/text/phrases';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Button } from './Button';
+import { Card } from './Card';
 
 const AT_FIRST = 5;
 const AT_A_TIME = 100;
