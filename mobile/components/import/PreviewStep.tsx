@@ -36,8 +36,8 @@ function growthLine({ section, from }: Growth): ReactElement {
   return (
     <Text>
       {from
-        ? `${section.name} grows from ${sizeOf(from)} to ${sizeOf(section)}.`
-        : `${section.name} is new, with ${sizeOf(section)}.`}
+        ? `Section ${section.name} grows from ${sizeOf(from)} to ${sizeOf(section)}.`
+        : `Section ${section.name} is new, with ${sizeOf(section)}.`}
     </Text>
   );
 }

@@ -34,12 +34,13 @@ export function Page({
   children,
 }: PageProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  // On the web, a tab that is out of sight would still take the keyboard's focus.
+  // On the web, a tab that is out of sight would still take the keyboard's focus. Hidden this
+  // way, it keeps its layout for when it comes back.
   const hidden = !useIsFocused();
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      className={`flex-1 bg-page ${hidden ? 'web:invisible' : ''}`}
+      className={`flex-1 bg-page ${hidden ? 'web:[content-visibility:hidden]' : ''}`}
     >
       <View className="bg-bar" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <View className={`min-h-14 flex-row items-center gap-1 pr-2 ${back ? 'pl-1' : 'pl-4'}`}>

@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLatest } from '@/hooks/useLatest';
 
 export const TABS: { name: string; label: string; icon: IconName; chosenIcon: IconName }[] = [
   { name: 'map', label: 'Map', icon: 'grid-outline', chosenIcon: 'grid' },
@@ -14,39 +15,52 @@ export const TABS: { name: string; label: string; icon: IconName; chosenIcon: Ic
   { name: 'more', label: 'More', icon: 'menu-outline', chosenIcon: 'menu' },
 ];
 
+const Tab = memo(function Tab(props: {
+  tab: (typeof TABS)[number];
+  chosen: boolean;
+  onPress(name: string): void;
+}) {
+  const { tab, chosen, onPress } = props;
+  const tone = chosen ? 'moss' : 'quiet';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={chosen}
+      className="flex-1 items-center bg-card pb-1 pt-2"
+      onPress={() => onPress(tab.name)}
+    >
+      <Icon name={chosen ? tab.chosenIcon : tab.icon} color={tone} />
+      <Text
+        variant="label"
+        tone={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
+        {tab.label}
+      </Text>
+    </Touchable>
+  );
+});
+
 /** Our own, because the stock bar has a fixed height that cuts off large text. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const covered = !useIsFocused();
+  const open = useLatest((name: string) => navigation.navigate(name, undefined, { merge: true }));
   return (
     <View
       role="tablist"
       className={`flex-row border-t border-bar bg-card ${covered ? 'web:invisible' : ''}`}
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      {TABS.map(({ name, label, icon, chosenIcon }) => {
-        const chosen = state.routes[state.index]?.name === name;
-        const tone = chosen ? 'moss' : 'quiet';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={chosen}
-            className="flex-1 items-center bg-card pb-1 pt-2"
-            onPress={() => navigation.navigate(name, undefined, { merge: true })}
-          >
-            <Icon name={chosen ? chosenIcon : icon} color={tone} />
-            <Text
-              variant="label"
-              tone={tone}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <Tab
+          key={tab.name}
+          tab={tab}
+          chosen={state.routes[state.index]?.name === tab.name}
+          onPress={open}
+        />
+      ))}
     </View>
   );
 }

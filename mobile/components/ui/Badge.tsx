@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 
@@ -12,7 +12,7 @@ const LOOKS = {
   reserved: { ground: 'bg-reserved', tone: 'ink' },
 } as const;
 
-export function Badge({
+export const Badge = memo(function Badge({
   text,
   look = 'neutral',
 }: {
@@ -27,4 +27,4 @@ export function Badge({
       </Text>
     </View>
   );
-}
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type PressableProps } from 'react-native';
 import { COLORS } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
+import { steady } from './steady';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,7 +22,7 @@ interface Props extends Omit<PressableProps, 'children'> {
   locked?: boolean;
 }
 
-export function Button({
+export const Button = steady(function Button({
   label,
   kind = 'primary',
   icon,
@@ -54,4 +55,4 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});

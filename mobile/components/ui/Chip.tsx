@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { PressableProps } from 'react-native';
+import { steady } from './steady';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -8,7 +9,12 @@ interface Props extends Omit<PressableProps, 'children'> {
   selected?: boolean;
 }
 
-export function Chip({ label, selected, className = '', ...props }: Props): ReactElement {
+export const Chip = steady(function Chip({
+  label,
+  selected,
+  className = '',
+  ...props
+}: Props): ReactElement {
   const look = selected ? 'border-olive bg-olive' : 'border-bar bg-card';
   return (
     <Touchable
@@ -20,4 +26,4 @@ export function Chip({ label, selected, className = '', ...props }: Props): Reac
       </Text>
     </Touchable>
   );
-}
+});

@@ -1,11 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { COLORS, type ColorName } from '@/constants/theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
 /** Decoration: whatever holds it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 24,
   color = 'bark',
@@ -15,4 +15,4 @@ export function Icon({
   color?: ColorName;
 }): ReactElement {
   return <Ionicons name={name} size={size} color={COLORS[color]} aria-hidden />;
-}
+});

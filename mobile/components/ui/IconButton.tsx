@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { PressableProps } from 'react-native';
 import type { ColorName } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
+import { steady } from './steady';
 import { Touchable } from './Touchable';
 
 interface Props extends Omit<PressableProps, 'children'> {
@@ -10,7 +11,13 @@ interface Props extends Omit<PressableProps, 'children'> {
   color?: ColorName;
 }
 
-export function IconButton({ icon, label, color, className = '', ...props }: Props): ReactElement {
+export const IconButton = steady(function IconButton({
+  icon,
+  label,
+  color,
+  className = '',
+  ...props
+}: Props): ReactElement {
   return (
     <Touchable
       aria-label={label}
@@ -20,4 +27,4 @@ export function IconButton({ icon, label, color, className = '', ...props }: Pro
       <Icon name={icon} color={color} />
     </Touchable>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 const VARIANTS = {
@@ -28,8 +28,14 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone, className = '', ...props }: Props): ReactElement {
+/** Memoized, as are icons: most of a screen is words that stay the same when it is drawn again. */
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  className = '',
+  ...props
+}: Props): ReactElement {
   const face = VARIANTS[variant];
   const colour = TONES[tone ?? (face.includes('font-caps') ? 'umber' : 'ink')];
   return <NativeText className={`${face} ${colour} ${className}`} {...props} />;
-}
+});
