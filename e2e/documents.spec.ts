@@ -23,6 +23,7 @@ const EVERYTHING = {
   order: 'surname',
   inscriptions: true,
   plans: true,
+  volume: 1,
 };
 const LONG_NAMES = [
   'Wolfeschlegel '.repeat(13),

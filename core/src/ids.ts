@@ -31,7 +31,12 @@ export function cellIdAt(sectionId: string, row: number, col: number): string {
   return `${sectionId.slice(0, SECTION_PREFIX_LENGTH)}${HEX_BYTES[row]}${HEX_BYTES[col]}`;
 }
 
+/** The row and column as one number below 2¹⁶, which rises row by row. */
+export function squareOf(cellId: string): number {
+  return parseInt(cellId.slice(SECTION_PREFIX_LENGTH), 16);
+}
+
 export function positionOf(cellId: string): CellPosition {
-  const digits = parseInt(cellId.slice(SECTION_PREFIX_LENGTH), 16);
-  return { sectionId: sectionIdOf(cellId), row: digits >> 8, col: digits & 0xff };
+  const square = squareOf(cellId);
+  return { sectionId: sectionIdOf(cellId), row: square >> 8, col: square & 0xff };
 }

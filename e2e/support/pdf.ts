@@ -7,7 +7,7 @@ import { button } from './app';
 export async function pdfOf(near: Page, html: string): Promise<Buffer> {
   const page = await near.context().newPage();
   await page.setContent(html);
-  await page.evaluate(() => document.fonts.ready);
+  await page.evaluate(() => Promise.all(Array.from(document.fonts, (font) => font.load())));
   const pdf = await page.pdf({ preferCSSPageSize: true });
   await page.close();
   return pdf;

@@ -2,9 +2,9 @@ import { cellLabel, colLabel, labelAt, rowLabel } from '../grid/labels';
 import { plotIdOf } from '../grid/plots';
 import { positionOf } from '../ids';
 import type { Ledger } from '../records/ledger';
-import type { Burial } from '../records/types';
-import { inWalkingOrder } from '../reports/burialOrder';
-import { csvFile, dateCell, yesOrNo, type Row } from './csv';
+import type { Burial, Section } from '../records/types';
+import { walksOf } from '../reports/burialOrder';
+import { csvFile, csvRows, dateCell, yesOrNo, type Row } from './csv';
 import { photoFileName } from './fileNames';
 
 /** The columns of burials.csv, in order. */
@@ -40,10 +40,8 @@ export const REMAINS_WORDS = { casket: 'Casket', cremains: 'Cremains' } as const
 
 type Place = Record<'section' | 'row' | 'plot' | 'label' | 'plotId', string>;
 
-function placeOf(ledger: Ledger, cellId: string): Place | null {
-  const { sectionId, row, col } = positionOf(cellId);
-  const section = ledger.stored('section', sectionId);
-  if (!section) return null;
+function placeOf(ledger: Ledger, section: Section, cellId: string): Place {
+  const { row, col } = positionOf(cellId);
   const plotId = plotIdOf(ledger, cellId);
   return {
     section: section.name,
@@ -54,9 +52,9 @@ function placeOf(ledger: Ledger, cellId: string): Place | null {
   };
 }
 
-function burialRow(ledger: Ledger, burial: Burial): Row {
+function burialRow(ledger: Ledger, section: Section | undefined, burial: Burial): Row {
   const { cellId, birth, death, burialDate, remains, photoId } = burial;
-  const place = cellId ? placeOf(ledger, cellId) : null;
+  const place = section && cellId ? placeOf(ledger, section, cellId) : null;
   return [
     burial.fullName,
     burial.surname || null,
@@ -85,12 +83,17 @@ function burialRow(ledger: Ledger, burial: Burial): Row {
   ];
 }
 
-export function burialRows(ledger: Ledger): Row[] {
-  return inWalkingOrder(ledger, ledger.allLive('burial')).map((burial) =>
-    burialRow(ledger, burial),
+/** Each gives one section's rows. */
+export function burialParts(ledger: Ledger): (() => Row[])[] {
+  return walksOf(ledger, ledger.allLive('burial')).map(
+    ({ section, burials }) =>
+      () =>
+        burials().map((burial) => burialRow(ledger, section, burial)),
   );
 }
 
-export function burialsCsv(ledger: Ledger): Uint8Array {
-  return csvFile(Object.values(BURIAL_HEADINGS), burialRows(ledger));
+/** The file's bytes, in pieces. */
+export function burialsCsv(ledger: Ledger): Uint8Array[] {
+  const headings = csvFile(Object.values(BURIAL_HEADINGS), []);
+  return [headings, ...burialParts(ledger).map((part) => csvRows(part()))];
 }

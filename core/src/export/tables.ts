@@ -8,7 +8,7 @@ import type { Ledger } from '../records/ledger';
 import type { Owner, Section } from '../records/types';
 import { compareText, fold } from '../text/fold';
 import { plainPrice } from '../text/money';
-import { BURIAL_HEADINGS, burialRows } from './burialsCsv';
+import { BURIAL_HEADINGS, burialParts } from './burialsCsv';
 import { dateCell, type Row } from './csv';
 
 export interface Table {
@@ -136,7 +136,7 @@ export const TABLES: readonly Table[] = [
   {
     file: 'burials.csv',
     headings: Object.values(BURIAL_HEADINGS),
-    parts: (ledger) => [() => burialRows(ledger)],
+    parts: burialParts,
   },
   {
     file: 'plots.csv',

@@ -2,7 +2,7 @@ import { Ledger } from '../records/ledger';
 import { burialsCsv } from './burialsCsv';
 import { fileName } from './fileNames';
 import { writeRecordsJson } from './jsonExport';
-import { writeWhole, type Output } from './output';
+import type { Output } from './output';
 import { writePhotoZips, type PhotoReader } from './photosZip';
 import { writeSpreadsheetsZip } from './spreadsheetsZip';
 
@@ -19,7 +19,9 @@ export async function writeExport(
   const name = (extension: string, part = 1): string =>
     fileName(live.cemetery.name, part > 1 ? `${kind} part ${part}` : kind, extension, now);
   if (kind === 'burials') {
-    writeWhole(output.create(name('csv')), burialsCsv(live));
+    const file = output.create(name('csv'));
+    for (const piece of burialsCsv(live)) file.write(piece);
+    file.close();
     return { missingPhotos: 0 };
   }
   // Other phones' changes may arrive while the export waits for the screen or a photo.

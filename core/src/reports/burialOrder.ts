@@ -1,8 +1,9 @@
 import type { PartialDate } from '../dates/partialDate';
 import { plotIdOf } from '../grid/plots';
-import { positionOf } from '../ids';
+import { sectionIdOf, squareOf } from '../ids';
 import type { Ledger } from '../records/ledger';
-import type { Burial } from '../records/types';
+import { isDeleted } from '../records/recordSet';
+import type { Burial, Section } from '../records/types';
 import { compareText, fold } from '../text/fold';
 
 /** The date that a burial is filed under. */
@@ -49,21 +50,38 @@ export function inDateOrder(burials: readonly Burial[]): Burial[] {
   return sortedBy(burials, dateRank, nameKey);
 }
 
-const SQUARES = 2 ** 16;
+/** The burials of one section, or those that are unplaced. */
+export interface Walk {
+  section: Section | undefined;
+  /** In walking order. Sorted when asked for, so that only one section is worked on at a time. */
+  burials(): Burial[];
+}
 
-/** Section by section and row by row, a joined plot's graves together; then the unplaced. */
-export function inWalkingOrder(ledger: Ledger, burials: readonly Burial[]): Burial[] {
-  const sectionRanks = new Map(ledger.sections.map(({ id }, rank) => [id, rank]));
-  const rankOf = ({ cellId }: Burial): number => {
-    if (!cellId) return Number.MAX_SAFE_INTEGER;
-    const grave = positionOf(cellId);
-    const plotId = plotIdOf(ledger, cellId);
-    const plot = plotId === cellId ? grave : positionOf(plotId);
-    const section = sectionRanks.get(grave.sectionId) ?? sectionRanks.size;
-    return (section * SQUARES + plot.row * 256 + plot.col) * SQUARES + grave.row * 256 + grave.col;
-  };
+/** Row by row, a joined plot's graves together. */
+function alongTheRows(ledger: Ledger, burials: readonly Burial[]): Burial[] {
+  const rankOf = ({ cellId }: Burial): number =>
+    cellId ? squareOf(plotIdOf(ledger, cellId)) * 2 ** 16 + squareOf(cellId) : 0;
   // Padding the numbers puts "Lot 9" before "Lot 10".
   const noteOf = ({ cellId, locationNote }: Burial): string =>
     cellId ? '' : fold(locationNote).replace(/\d+/g, (digits) => digits.padStart(9, '0'));
   return sortedBy(burials, rankOf, noteOf);
+}
+
+/** The sections in the keeper's order, then the unplaced. */
+export function walksOf(ledger: Ledger, burials: readonly Burial[]): Walk[] {
+  const sections = [...ledger.sections, ...ledger.allStored('section').filter(isDeleted)];
+  const groups = new Map<string, Burial[]>(sections.map(({ id }) => [id, []]));
+  const unplaced: Burial[] = [];
+  for (const burial of burials) {
+    const sectionId = burial.cellId ? sectionIdOf(burial.cellId) : '';
+    (groups.get(sectionId) ?? unplaced).push(burial);
+  }
+  return [...groups, ['', unplaced] as const].map(([sectionId, group]) => ({
+    section: ledger.stored('section', sectionId),
+    burials: () => alongTheRows(ledger, group),
+  }));
+}
+
+export function inWalkingOrder(ledger: Ledger, burials: readonly Burial[]): Burial[] {
+  return walksOf(ledger, burials).flatMap((walk) => walk.burials());
 }

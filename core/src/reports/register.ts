@@ -17,6 +17,7 @@ import { frameOf } from './layout/style';
 import { inscriptionsHeading, registerEntry, registerTable } from './registerEntry';
 import { describeScope, selectBurials, type RegisterScope } from './registerScope';
 import { sectionPlan } from './sectionPlan';
+import { describeVolume, volumesOf } from './volumes';
 
 const TITLE = 'Burial register';
 
@@ -51,6 +52,8 @@ export interface RegisterOptions extends RegisterScope {
   order: RegisterOrder;
   inscriptions: boolean;
   plans: boolean;
+  /** Which one to print, of a register that needs several. */
+  volume: number;
 }
 
 /** "1,200 burials · 900 caskets · 40 cremated · 12 veterans · 3 unplaced". */
@@ -83,14 +86,26 @@ export function burialRegister(
   const scope = `${describeScope(ledger, options)}, ${ordering.words}`;
   const sections = ledger.sections.filter(({ id }) => id === (options.sectionId ?? id));
 
+  const volumes = volumesOf(burials.length);
+  const volume = volumes[options.volume - 1] ?? volumes[0];
+  const part = volumes.length > 1 ? `volume ${volume.number} of ${volumes.length}` : '';
+  const contents = part ? [describeVolume(volume, volumes.length)] : [];
+  const planned = options.plans && volume.number === 1 ? sections : [];
+
   const opening = [
     ...titleBlocks(ledger.cemetery, TITLE, frame),
-    ...centredLines([scope, totalsOf(burials), ...omissions].join('\n'), 'body', frame.width),
+    ...centredLines(
+      [scope, totalsOf(burials), ...omissions, ...contents].join('\n'),
+      'body',
+      frame.width,
+    ),
     space(20),
-    ...(options.plans ? sections.flatMap((section) => sectionPlan(ledger, section, frame)) : []),
+    ...planned.flatMap((section) => sectionPlan(ledger, section, frame)),
   ];
-  const entries = ordering.sort(ledger, burials).map((burial, index) => {
-    const entry = registerEntry(ledger, burial, String(index + 1), table, options.inscriptions);
+  const listed = ordering.sort(ledger, burials).slice(volume.first - 1, volume.last);
+  const entries = listed.map((burial, index) => {
+    const number = String(volume.first + index);
+    const entry = registerEntry(ledger, burial, number, table, options.inscriptions);
     for (const block of entry.blocks) block.guide = ordering.guide(ledger, burial);
     return entry;
   });
@@ -109,14 +124,17 @@ export function burialRegister(
     ...body.splice(-1),
     space(16),
     ...lines(
-      `End of the register: ${countOf(burials.length, 'entry', 'entries')}.`,
+      `End of ${part || 'the register'}: ${countOf(listed.length, 'entry', 'entries')}.`,
       'body',
       frame.width,
     ),
     signatureLine('Keeper’s signature'),
   ];
 
-  const subject = options.sectionId ? `register ${sections[0]?.name ?? ''}` : 'register';
+  const title = part ? `${TITLE}, ${part}` : TITLE;
+  const subject = ['register', part, options.sectionId && sections[0]?.name]
+    .filter(Boolean)
+    .join(' ');
   const blocks = [...opening, ...body, ...together(closing, frame)];
-  return makeDocument({ cemetery: ledger.cemetery, title: TITLE, subject }, blocks, printing);
+  return makeDocument({ cemetery: ledger.cemetery, title, subject }, blocks, printing);
 }

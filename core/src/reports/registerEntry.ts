@@ -9,6 +9,7 @@ import { markup, type Markup } from '../text/html';
 import { dotted } from '../text/phrases';
 import {
   fitsOnePage,
+  indentedPassage,
   lines,
   passage,
   ruled,
@@ -21,10 +22,10 @@ import {
   type Block,
 } from './layout/blocks';
 import { oneLine } from './layout/measure';
-import { COLUMN_GAP, type Frame } from './layout/style';
+import { COLUMN_GAP, NUMBER_WIDTH, type Frame } from './layout/style';
 
 const HEADINGS = ['No.', 'Name', 'Born', 'Died', 'Buried', 'Plot', 'Remains'];
-const WIDTHS = { number: 38, date: 78, plot: 132, remains: 58 };
+const WIDTHS = { number: NUMBER_WIDTH, date: 78, plot: 132, remains: 58 };
 /** A longer inscription follows the last entry, so that its own entry stays in one piece. */
 const INSCRIPTION_LINES = 12;
 
@@ -78,9 +79,11 @@ function detailsOf(burial: Burial): string {
   return oneLine(dotted(burial.veteran && 'Veteran', facts));
 }
 
-function indented(block: Block, beside = ''): Block {
-  const content = markup`<div>${block.content}</div>`;
-  return sideBySide([passage(beside, 'entry', WIDTHS.number), { height: block.height, content }]);
+/** Lines that may run on to another page, with the entry's number beside the first. */
+function numbered(blocks: readonly Block[], number: string): Block[] {
+  return blocks.map((block, index) =>
+    sideBySide([passage(index === 0 ? number : '', 'entry', WIDTHS.number), block]),
+  );
 }
 
 export interface Entry {
@@ -104,14 +107,11 @@ export function registerEntry(
   const details = detailsOf(burial);
 
   const carved = withInscription ? burial.inscription.trim() : '';
-  let inscription = carved ? lines(`Inscription: ${carved}`, 'small', detailWidth) : [];
+  let inscription = carved && `Inscription: ${carved}`;
   let overflow: Block[] = [];
-  if (inscription.length > INSCRIPTION_LINES) {
-    overflow = lines(carved, 'small', detailWidth).map((line, index) =>
-      indented(line, index === 0 ? number : ''),
-    );
-    overflow.push(space(10));
-    inscription = lines('Inscription: printed after the last entry.', 'small', detailWidth);
+  if (carved && lines(inscription, 'small', detailWidth).length > INSCRIPTION_LINES) {
+    overflow = [...numbered(lines(carved, 'small', detailWidth), number), space(10)];
+    inscription = 'Inscription: printed after the last entry.';
   }
 
   const columns = sideBySide([
@@ -121,8 +121,13 @@ export function registerEntry(
     passage(place, 'entry', WIDTHS.plot),
     passage(remains, 'entry', WIDTHS.remains),
   ]);
-  const below = details ? [passage(details, 'small', detailWidth), ...inscription] : inscription;
-  const row = ruled(below.length > 0 ? stacked([columns, indented(stacked(below))]) : columns);
+  const row = ruled(
+    stacked([
+      columns,
+      ...(details ? [indentedPassage(details, 'small', detailWidth)] : []),
+      ...(inscription ? lines(inscription, 'small', detailWidth, 'indented') : []),
+    ]),
+  );
   const entry = { ...row, heading };
   if (fitsOnePage(entry, frame)) return { blocks: [entry], overflow };
 
@@ -130,11 +135,13 @@ export function registerEntry(
   const facts = labelled(
     [...dates, place, remains].map((text, i) => [HEADINGS[i + 2] ?? '', text]),
   );
-  const wide = [
-    ...lines(name, 'entry', detailWidth),
-    ...lines(`${facts}\n${details}`, 'small', detailWidth),
-    ...inscription,
-  ].map((line, index) => indented(line, index === 0 ? number : ''));
+  const wide = numbered(
+    [
+      ...lines(name, 'entry', detailWidth),
+      ...lines(`${facts}\n${details}\n${inscription}`, 'small', detailWidth),
+    ],
+    number,
+  );
   return { blocks: together(under(heading, [...wide, ruled(space(0))]), frame), overflow };
 }
 

@@ -89,7 +89,9 @@ test('the ZIP has every plot, deed, transfer and section', async () => {
 test('a large ZIP is written in steps and loses no row between them', async () => {
   const ledger = generateCemetery(1, { sections: 1, rows: 70, cols: 70, burials: 4_100, deeds: 0 });
   const { bytes, shares } = await exported('spreadsheets', ledger);
-  expect(Buffer.from(unzipSync(bytes)['burials.csv']).equals(burialsCsv(ledger))).toBe(true);
+  expect(
+    Buffer.from(unzipSync(bytes)['burials.csv']).equals(Buffer.concat(burialsCsv(ledger))),
+  ).toBe(true);
   expect(shares).toEqual([...shares].sort());
   expect(shares.at(-1)).toBe(1);
 });
@@ -100,7 +102,7 @@ test('photos are named as in their rows, and missing ones are listed', async () 
   const result = await exported('photos', ledger, async (photo) =>
     photo.storageKey ? picture : null,
   );
-  const [amos, zoe] = rowsOf(burialsCsv(ledger)).map((row) => row['Photo file']);
+  const [amos, zoe] = rowsOf(Buffer.concat(burialsCsv(ledger))).map((row) => row['Photo file']);
   const files = unzipSync(result.bytes);
   expect(Object.keys(files)).toEqual([amos, 'missing-photos.csv']);
   expect(files[amos]).toEqual(picture);
@@ -136,7 +138,7 @@ test.runIf(hasLibreOffice)('LibreOffice keeps the accents and runs no cell', () 
   for (const fullName of ['=1+1', ' =2+2', 'a;=3+3', 'a\t=4+4', '+5+5', '王秀英']) {
     apply(ledger, [{ entity: 'burial', id: newId(), set: { fullName } }]);
   }
-  writeFileSync(join(folder, 'burials.csv'), burialsCsv(ledger));
+  writeFileSync(join(folder, 'burials.csv'), Buffer.concat(burialsCsv(ledger)));
   writeFileSync(join(folder, 'unguarded.csv'), 'Name\r\n=1+1\r\n');
   // Splits on commas, semicolons and tabs, as its import window offers to.
   const options = ['--headless', '--infilter=CSV:44/59/9,34', '--convert-to', 'fods'];

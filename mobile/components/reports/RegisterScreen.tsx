@@ -1,5 +1,6 @@
 import { burialRegister, type RegisterOrder } from '@cemetery/core/reports/register';
 import { readYearSpan, selectBurials } from '@cemetery/core/reports/registerScope';
+import { describeVolume, volumesOf } from '@cemetery/core/reports/volumes';
 import { countOf } from '@cemetery/core/text/phrases';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -33,12 +34,19 @@ export function RegisterScreen(): ReactElement {
     veteransOnly: false,
     inscriptions: false,
     plans: false,
+    volume: 1,
   });
-  const choose = (change: Partial<typeof choices>): void => setChoices({ ...choices, ...change });
+  const choose = (change: Partial<typeof choices>): void =>
+    setChoices({ ...choices, volume: 1, ...change });
   const { faults, ...years } = readYearSpan(choices.from, choices.to);
   const options = { ...choices, ...years };
   const sound = !faults.from && !faults.to;
   const { burials, omissions } = selectBurials(ledger, options);
+  const volumes = volumesOf(burials.length).map((volume, _, { length }) => ({
+    value: volume.number,
+    label: describeVolume(volume, length),
+  }));
+  const inVolumes = volumes.length > 1 ? `, in ${volumes.length} volumes` : '';
   const sections = [
     { value: null, label: 'The whole cemetery' },
     ...ledger.sections.map(({ id, name }) => ({ value: id, label: name })),
@@ -47,7 +55,7 @@ export function RegisterScreen(): ReactElement {
   return (
     <PrintScreen
       title="Burial register"
-      summary={sound ? countOf(burials.length, 'burial') : 'Check the years'}
+      summary={sound ? countOf(burials.length, 'burial') + inVolumes : 'Check the years'}
       compose={sound ? (printing) => burialRegister(ledger, options, printing) : null}
     >
       <Picker<string | null>
@@ -96,6 +104,14 @@ export function RegisterScreen(): ReactElement {
           onChange={(plans) => choose({ plans })}
         />
       </View>
+      {inVolumes !== '' && (
+        <Picker<number>
+          label="Volume to print"
+          options={volumes}
+          value={choices.volume}
+          onChange={(volume) => choose({ volume })}
+        />
+      )}
     </PrintScreen>
   );
 }

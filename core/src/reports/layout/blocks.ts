@@ -17,7 +17,7 @@ export function space(height: number): Block {
 }
 
 /** Text of any length, as a block for each line, so that it can run on to the next page. */
-export function lines(text: string, type: TypeName, width: number, align = ''): Block[] {
+export function lines(text: string, type: TypeName, width: number, placing = ''): Block[] {
   const { lineHeight: height } = TYPES[type];
   return text
     .trim()
@@ -27,7 +27,7 @@ export function lines(text: string, type: TypeName, width: number, align = ''): 
       if (wrapped.length === 0) return text.trim() ? [space(height)] : [];
       return wrapped.map((line) => ({
         height,
-        content: markup`<p class="${type} ${align}">${line}</p>`,
+        content: markup`<p class="${type} ${placing}">${line}</p>`,
       }));
     });
 }
@@ -63,7 +63,15 @@ export function under(heading: Block, blocks: readonly Block[]): Block[] {
 export function passage(text: string, type: TypeName, width: number, shown?: Content): Block {
   return {
     height: heightOf(text, TYPES[type], width),
-    content: markup`<p class="${type}" style="width:${width}px">${shown ?? text}</p>`,
+    content: markup`<p class="${type} w${width}">${shown ?? text}</p>`,
+  };
+}
+
+/** A passage that starts after a table's column of numbers. */
+export function indentedPassage(text: string, type: TypeName, width: number): Block {
+  return {
+    height: heightOf(text, TYPES[type], width),
+    content: markup`<p class="${type} indented">${text}</p>`,
   };
 }
 

@@ -29,6 +29,7 @@ const RUNNING_LINE_HEIGHT = 30;
 export const ROW_SPACING = 7;
 export const SIGNATURE_HEIGHT = 84;
 export const COLUMN_GAP = 8;
+export const NUMBER_WIDTH = 42;
 
 /** The room between the margins, the running head and the foot, in pixels. */
 export interface Frame {
@@ -70,15 +71,23 @@ function typeClasses(): string[] {
   });
 }
 
+/** A class costs the browser far less than a `style` attribute on each of 70,000 cells. */
+function widthClasses({ width }: Frame): string {
+  return Array.from({ length: width }, (_, index) => `.w${index + 1}{width:${index + 1}px}`).join(
+    '',
+  );
+}
+
 /**
  * A sheet is exactly as wide as the paper, which makes WebKit print it at the same scale as
  * Chromium, and stops short of the paper's foot, so that rounding adds no blank page. Nothing is
- * clipped and nothing is a background, which printers may leave out.
+ * clipped and nothing is a background, which printers may leave out. Containment tells Chromium
+ * not to look for page breaks inside a sheet, a search that grows faster than the document.
  */
 export function styleSheet(paper: Paper, fonts: DocumentFonts): string {
   const { width, height } = PAPERS[paper];
   const frame = frameOf(paper);
-  return `${[...fontFaces(fonts), ...typeClasses()].join('\n')}
+  return `${[...fontFaces(fonts), ...typeClasses(), widthClasses(frame)].join('\n')}
 @page{size:${width}pt ${height}pt;margin:0}
 html{-webkit-text-size-adjust:100%;color:#000}
 body,p{margin:0}
@@ -88,13 +97,14 @@ p{unicode-bidi:plaintext;text-align:left}
 .name{font-weight:400}
 b{font-weight:600;line-height:0}
 svg{display:block}
-.sheet{width:${frame.width}px;padding:${MARGINS.top}px ${MARGINS.right}px 0 ${MARGINS.left}px}
+.sheet{contain:size layout;width:${frame.width}px;height:${frame.height + 2 * RUNNING_LINE_HEIGHT}px;padding:${MARGINS.top}px ${MARGINS.right}px 0 ${MARGINS.left}px}
 .sheet+.sheet{page-break-before:always}
 main{min-height:${frame.height}px}
 header,footer{display:flex;justify-content:space-between;height:${RUNNING_LINE_HEIGHT}px}
 footer{align-items:flex-end}
 .centred{text-align:center}
-.row{padding:3px 0;border-bottom:1px solid #bbb;page-break-inside:avoid}
+.indented{margin-left:${NUMBER_WIDTH + COLUMN_GAP}px}
+.row{padding:3px 0;border-bottom:1px solid #bbb}
 .row.label{border-color:#000}
 .cells{display:flex}
 .cells>*{flex:none}
