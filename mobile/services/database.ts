@@ -49,8 +49,7 @@ export async function openDatabase(onWaiting: () => void): Promise<void> {
   if (!connection) {
     await claimStorage(onWaiting);
     connection = await openDatabaseAsync('cemetery-records.db');
-    // Nothing else opens the file, so it need not be locked and checked again for each transaction.
-    await database.all('PRAGMA locking_mode = EXCLUSIVE');
   }
+  await database.configure();
   await migrate(database);
 }

@@ -48,13 +48,12 @@ export async function ensureCopy(
   return copy;
 }
 
-export function wipeCopy(database: Database, copyId: number): Promise<void> {
-  return database.transaction(async (sql) => {
-    // Otherwise the deleted rows would stay readable in the file.
-    await sql.all('PRAGMA secure_delete = ON');
+/** Leaves nothing of the cemetery readable in the file or in its log. */
+export async function wipeCopy(database: Database, copyId: number): Promise<void> {
+  await database.transaction(async (sql) => {
     for (const table of ['records', 'ops', 'memos'])
       await sql.run(`DELETE FROM ${table} WHERE copy_id = ?`, [copyId]);
     await sql.run('DELETE FROM copies WHERE id = ?', [copyId]);
-    await sql.all('PRAGMA secure_delete = OFF');
   });
+  await database.all('PRAGMA wal_checkpoint(TRUNCATE)');
 }

@@ -14,6 +14,17 @@ export class Database {
 
   constructor(private readonly driver: SqlDriver) {}
 
+  /** Call it before anything else. */
+  async configure(): Promise<void> {
+    // Nothing else opens the file. The web can keep a write-ahead log only under this lock.
+    await this.all('PRAGMA locking_mode = EXCLUSIVE');
+    // A save then waits for the disk once, not three times, and still outlasts a power cut.
+    await this.all('PRAGMA journal_mode = WAL');
+    await this.run('PRAGMA synchronous = FULL');
+    // Otherwise what an edit or a wipe has removed would stay readable in the file.
+    await this.all('PRAGMA secure_delete = ON');
+  }
+
   all<Row>(sql: string, params?: SqlValue[]): Promise<Row[]> {
     return this.serial(() => this.driver.all<Row>(sql, params));
   }

@@ -11,6 +11,7 @@ export async function openPhoneDatabase(
     run: async (sql, params = []) => sqlite.prepare(sql).run(params),
     all: async (sql, params = []) => sqlite.prepare(sql).all(params) as never,
   });
+  await database.configure();
   await migrate(database);
   return { database, sqlite };
 }
