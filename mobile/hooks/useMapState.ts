@@ -70,6 +70,9 @@ export function useMapState(ledger: Ledger): MapState {
     setWanted({ sectionId: sectionIdOf(cellId), choice: { cellId, centred } }),
   );
   const dismiss = useLatest(() => setWanted({ sectionId: section?.id }));
+  const startSelecting = useLatest((cellIds: readonly string[] = []) =>
+    setWanted({ sectionId: section?.id, selection: new Set(cellIds) }),
+  );
   useEffect(() => {
     if (isPlacing) dismiss();
   }, [isPlacing, dismiss]);
@@ -103,8 +106,7 @@ export function useMapState(ledger: Ledger): MapState {
     showSection,
     choose,
     dismiss,
-    startSelecting: (cellIds = []) =>
-      setWanted({ sectionId: section?.id, selection: new Set(cellIds) }),
+    startSelecting,
     toggle: (block) =>
       section &&
       setWanted({

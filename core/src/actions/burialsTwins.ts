@@ -38,9 +38,10 @@ export function likelyTwin(ledger: Ledger, entered: BurialFields): Burial | unde
     entered.cellId ? cellsOfPlot(ledger, entered.cellId).map(({ id }) => id) : [],
   );
 
-  return ledger.allLive('burial').find((burial) => {
+  return ledger.allStored('burial').find((burial) => {
     const otherLast = lastDate(burial);
-    if (disagree(last, otherLast) || disagree(entered.birth, burial.birth)) return false;
+    if (burial.deletedAt || disagree(last, otherLast) || disagree(entered.birth, burial.birth))
+      return false;
     if (burial.fullName.toLowerCase() === lowerName) return true;
     // A name that is only alike needs the year or the plot to bear it out.
     if (!(last && otherLast) && !(burial.cellId && graves.has(burial.cellId))) return false;

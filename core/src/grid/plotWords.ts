@@ -1,12 +1,12 @@
 import { positionOf } from '../ids';
 import type { Ledger } from '../records/ledger';
 import { deedTitle } from '../records/names';
-import type { Capacity } from '../records/types';
+import type { Capacity, Owner } from '../records/types';
 import { BURIALS_ALLOWED, fitsCapacity } from '../rules/capacity';
 import { countOf, dotted, listInWords } from '../text/phrases';
 import { surnameOf } from '../text/surname';
 import { cellLabel, colLabel, rowLabel } from './labels';
-import { plotAt, type Plot } from './plots';
+import { cellsOfPlot, plotAt, type Plot } from './plots';
 import type { Ground } from './survey';
 
 export const GROUND_WORDS: Record<Ground, string> = {
@@ -63,13 +63,18 @@ export function remainsSummary({ burials }: Plot): string {
     .join(' + ');
 }
 
+const holderSurnames = new WeakMap<Owner, string>();
+
 /** The name that the map writes on a plot: of those buried there, or else of the deed holder. */
 export function surnameOnPlot(ledger: Ledger, cellId: string): string {
-  const { burials = [], ownerIds = [] } = plotAt(ledger, cellId) ?? {};
-  const [burial] = burials;
+  const cells = cellsOfPlot(ledger, cellId);
+  const [burial] = cells.flatMap(({ id }) => ledger.burialsInCell(id));
   if (burial) return burial.surname || burial.fullName;
-  const owner = ownerIds[0] && ledger.stored('owner', ownerIds[0]);
-  return owner ? surnameOf(owner.name) : '';
+  const owner = ledger.stored('owner', cells.find(({ ownerId }) => ownerId)?.ownerId ?? '');
+  if (!owner) return '';
+  const surname = holderSurnames.get(owner) ?? surnameOf(owner.name);
+  holderSurnames.set(owner, surname);
+  return surname;
 }
 
 export function groundAt(ledger: Ledger, cellId: string): Ground {

@@ -42,11 +42,7 @@ export function Layer({
   }));
   return (
     <Animated.View style={[ANCHOR, moved]}>
-      <View
-        key={drawnZoom}
-
-        style={[ANCHOR, { transform: [{ scale: 1 / drawnZoom }] }]}
-      >
+      <View key={drawnZoom} style={[ANCHOR, { transform: [{ scale: 1 / drawnZoom }] }]}>
         {children}
       </View>
     </Animated.View>

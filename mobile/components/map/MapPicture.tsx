@@ -2,7 +2,7 @@ import { blockAround, squareOfCell, type Block } from '@cemetery/core/grid/squar
 import { squareIndex, type Survey } from '@cemetery/core/grid/survey';
 import { positionOf } from '@cemetery/core/ids';
 import type { Ledger } from '@cemetery/core/records/ledger';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTiling, type MapCamera } from '@/hooks/useMapCamera';
 import { boxOf, type Point, type Stage } from '@/lib/map/camera';
@@ -37,6 +37,9 @@ export const MapPicture = memo(function MapPicture(props: Props) {
   const tiling = useTiling(stage, camera);
   const { zoom } = tiling;
   const scene = useMemo(() => ({ ledger, survey, pitch, zoom }), [ledger, survey, pitch, zoom]);
+  // A save is nearly always to the chosen plot, so tiles away from it can follow a moment later.
+  const settled = useDeferredValue(scene);
+  const canWait = settled.zoom === zoom && settled.survey.section === section;
   const marks = useMemo(() => {
     const positions = Array.from(ringed, positionOf);
     return {
@@ -59,15 +62,19 @@ export const MapPicture = memo(function MapPicture(props: Props) {
         style={[StyleSheet.absoluteFill, { left: origin.x, top: origin.y, overflow: 'hidden' }]}
       >
         <Layer camera={camera} drawnZoom={zoom}>
-          {tiling.tiles.map((tile) => (
-            <MapTile
-              key={tile.key}
-              scene={scene}
-              block={tile}
-              marked={overlap(tile, marks.extent) ? marks.indexes : UNMARKED}
-              ticked={selecting}
-            />
-          ))}
+          {tiling.tiles.map((tile) => {
+            const marked = overlap(tile, marks.extent);
+            const waits = canWait && !marked && marks.indexes.size > 0;
+            return (
+              <MapTile
+                key={tile.key}
+                scene={waits ? settled : scene}
+                block={tile}
+                marked={marked ? marks.indexes : UNMARKED}
+                ticked={selecting}
+              />
+            );
+          })}
           {sweep && outline(sweep, 'border-2 border-moss bg-moss/30')}
           {cursor && outline(cursor, 'border-4 border-dashed border-ink')}
         </Layer>

@@ -81,7 +81,7 @@ export function SectionMap({ ledger, section, state }: Props): ReactElement {
     <PlotHeader
       ledger={ledger}
       cellId={choice.cellId}
-      onSelect={() => state.startSelecting([choice.cellId])}
+      onSelect={state.startSelecting}
       onClose={dismiss}
     />
   );

@@ -1,11 +1,15 @@
 import { formatCount } from '@cemetery/core/text/phrases';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
 /** Leads to the burials whose place is unknown, where one can also be recorded. */
-export function UnplacedButton({ count }: { count: number }): ReactElement {
+export const UnplacedButton = memo(function UnplacedButton({
+  count,
+}: {
+  count: number;
+}): ReactElement {
   return (
     <Touchable
       className="shrink items-center justify-center px-1"
@@ -22,4 +26,4 @@ export function UnplacedButton({ count }: { count: number }): ReactElement {
       </Text>
     </Touchable>
   );
-}
+});

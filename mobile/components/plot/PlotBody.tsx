@@ -2,7 +2,7 @@ import { plotAt } from '@cemetery/core/grid/plots';
 import type { Ledger } from '@cemetery/core/records/ledger';
 import { additionRefusal } from '@cemetery/core/rules/access';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useGuard, useRefusal } from '@/hooks/useAccess';
@@ -11,7 +11,13 @@ import { openSetOwner } from '@/lib/setOwner';
 import { PlotRecords } from './PlotRecords';
 
 /** What the plot holds, above buttons that stay in view. */
-export function PlotBody({ ledger, cellId }: { ledger: Ledger; cellId: string }): ReactElement {
+export const PlotBody = memo(function PlotBody({
+  ledger,
+  cellId,
+}: {
+  ledger: Ledger;
+  cellId: string;
+}): ReactElement {
   const actions = usePlotActions();
   const guard = useGuard();
   const noEdits = useRefusal('edit');
@@ -73,4 +79,4 @@ export function PlotBody({ ledger, cellId }: { ledger: Ledger; cellId: string })
       </View>
     </>
   );
-}
+});

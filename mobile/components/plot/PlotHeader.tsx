@@ -3,7 +3,7 @@ import { plotAt } from '@cemetery/core/grid/plots';
 import { GROUND_WORDS, groundAt, plotSummary } from '@cemetery/core/grid/plotWords';
 import type { Ledger } from '@cemetery/core/records/ledger';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,11 +19,16 @@ interface Props {
   ledger: Ledger;
   cellId: string;
   /** Starts a selection with this plot in it. */
-  onSelect(): void;
+  onSelect(cellIds: string[]): void;
   onClose(): void;
 }
 
-export function PlotHeader({ ledger, cellId, onSelect, onClose }: Props): ReactElement {
+export const PlotHeader = memo(function PlotHeader({
+  ledger,
+  cellId,
+  onSelect,
+  onClose,
+}: Props): ReactElement {
   const actions = usePlotActions();
   const share = usePlotSharing();
   const guard = useGuard();
@@ -54,7 +59,7 @@ export function PlotHeader({ ledger, cellId, onSelect, onClose }: Props): ReactE
               label: 'Mark as path, tree or unusable',
               run: () => actions.mark([cellId]),
             },
-            { label: 'Select with others', run: onSelect },
+            { label: 'Select with others', run: () => onSelect([cellId]) },
             plot !== undefined && share !== null && { label: 'Share link', run: () => share(plot) },
             {
               label: 'History',
@@ -69,4 +74,4 @@ export function PlotHeader({ ledger, cellId, onSelect, onClose }: Props): ReactE
       </Text>
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ComponentProps, type ReactElement } from 'react';
+import { Text } from 'react-native';
 import { COLORS, type ColorName } from '@/constants/theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
@@ -14,5 +15,11 @@ export const Icon = memo(function Icon({
   size?: number;
   color?: ColorName;
 }): ReactElement {
-  return <Ionicons name={name} size={size} color={COLORS[color]} aria-hidden />;
+  // The font is loaded at start-up. The library's component would search for it each time.
+  const style = { fontFamily: Ionicons.getFontFamily(), fontSize: size, color: COLORS[color] };
+  return (
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { steady } from './steady';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,6 +13,24 @@ interface Props<T> {
   onChange(value: T): void;
 }
 
+const Segment = steady(function Segment(props: {
+  label: string;
+  chosen: boolean;
+  onPress(): void;
+}) {
+  const { label, chosen, onPress } = props;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      className={`grow items-center justify-center rounded-xl px-3 ${chosen ? 'bg-olive' : 'bg-page'}`}
+      onPress={onPress}
+    >
+      <Text tone={chosen ? 'card' : 'ink'}>{label}</Text>
+    </Touchable>
+  );
+});
+
 export function Segmented<T extends string>({
   label,
   hideLabel,
@@ -23,20 +42,14 @@ export function Segmented<T extends string>({
     <View className="gap-1">
       {!hideLabel && <Text variant="label">{label}</Text>}
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-xl bg-page">
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              aria-checked={chosen}
-              className={`grow items-center justify-center rounded-xl px-3 ${chosen ? 'bg-olive' : 'bg-page'}`}
-              onPress={() => onChange(option.value)}
-            >
-              <Text tone={chosen ? 'card' : 'ink'}>{option.label}</Text>
-            </Touchable>
-          );
-        })}
+        {options.map((option) => (
+          <Segment
+            key={option.value}
+            label={option.label}
+            chosen={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
       </View>
     </View>
   );
