@@ -219,8 +219,10 @@ test('the app’s own burials.csv comes back unchanged', () => {
       )
       .sort();
 
-  const { ledger, rows } = importFile(burialsCsv(source));
+  const { ledger, rows } = importFile(Buffer.concat(burialsCsv(source)));
   expect(contents(ledger)).toEqual(contents(source));
   expect(rows.flatMap(({ flags }) => flags)).toEqual([]);
-  expect(importFile(burialsCsv(source), { ledger: source }).saved.changes).toEqual([]);
+  expect(importFile(Buffer.concat(burialsCsv(source)), { ledger: source }).saved.changes).toEqual(
+    [],
+  );
 });

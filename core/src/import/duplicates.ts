@@ -1,7 +1,8 @@
 /** Decides which rows repeat someone who is already recorded, or who is further up the file. */
-import { compareAtSharedPrecision, encodeDate, type LifeDates } from '../dates/partialDate';
+import { encodeDate, type LifeDates } from '../dates/partialDate';
 import type { Ledger } from '../records/ledger';
 import type { Burial } from '../records/types';
+import { DatesSeen } from './datesSeen';
 import { inSpokenOrder, isStandIn } from './readName';
 import { oneLine } from './rowReader';
 
@@ -11,13 +12,6 @@ const DATE_FIELDS = ['birth', 'death', 'burialDate'] as const;
 
 function nameKey({ fullName }: Candidate): string {
   return inSpokenOrder(oneLine(fullName)).normalize('NFC').replaceAll('’', "'").toLowerCase();
-}
-
-function contradict(a: LifeDates, b: LifeDates): boolean {
-  return DATE_FIELDS.some((field) => {
-    const [first, second] = [a[field], b[field]];
-    return first !== null && second !== null && compareAtSharedPrecision(first, second) !== 0;
-  });
 }
 
 /** A burial that was placed after an earlier import is still known by its location note. */
@@ -38,7 +32,7 @@ export class Duplicates {
   private readonly dated = new Map<string, Burial>();
   private readonly undated = new Map<string, Burial[]>();
   private readonly matched = new Set<Burial>();
-  private readonly earlier = new Map<string, { line: number; dates: LifeDates }[]>();
+  private readonly earlier = new Map<string, DatesSeen>();
 
   constructor(ledger: Ledger) {
     for (const burial of ledger.allLive('burial')) {
@@ -63,8 +57,10 @@ export class Duplicates {
     if (!row.death) return undefined;
     const place = isStandIn(row.fullName) ? `${row.cellId}\t${row.locationNote}` : '';
     const key = `${nameKey(row)}\t${row.death.year}\t${place}`;
-    const twin = this.earlier.get(key)?.find(({ dates }) => !contradict(dates, row));
-    if (!twin) append(this.earlier, key, { line, dates: row });
-    return twin?.line;
+    const namesakes = this.earlier.get(key) ?? new DatesSeen();
+    this.earlier.set(key, namesakes);
+    const twin = namesakes.lineAgreeing(row);
+    if (twin === undefined) namesakes.add(row, line);
+    return twin;
   }
 }
