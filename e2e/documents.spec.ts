@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { newId } from '@cemetery/core/ids';
 import { makeRecord } from '@cemetery/core/records/blank';
 import { availabilityReport } from '@cemetery/core/reports/availability';
-import { deedCertificate } from '@cemetery/core/reports/deed';
+import { deedCertificate, setDeedWording } from '@cemetery/core/reports/deed';
 import { documentHtml } from '@cemetery/core/reports/layout/document';
 import { burialRegister } from '@cemetery/core/reports/register';
 import { generateCemetery } from '@cemetery/core/sample/generate';
@@ -155,4 +155,24 @@ test('the availability report and a deed say what is free and what is held', asy
   expect(deed).toEqual([
     expect.stringMatching(/Ann Dale.*41.*June 1990.*\$1,200\.50.*North–3–1 to 3/i),
   ]);
+});
+
+test('a deed with long wording is set closer to stay on one page, and loses no word', async ({
+  page,
+}) => {
+  const { ledger, at } = cemeteryWithSection();
+  const id = newId();
+  apply(ledger, [
+    { entity: 'owner', id, set: { name: 'Ann Dale' } },
+    { entity: 'cell', id: at(1, 1), set: { ownerId: id } },
+  ]);
+  const printWith = (clauses) => {
+    apply(
+      ledger,
+      setDeedWording(ledger, `${'Subject to the rules of the vestry. '.repeat(clauses)}Amen`),
+    );
+    return print(page, deedCertificate(ledger, ledger.live('owner', id), { paper: 'letter', now }));
+  };
+  expect(await printWith(85)).toEqual([expect.stringMatching(/Ann Dale.*Amen.*For the cemetery/i)]);
+  expect((await printWith(300)).join(' ').match(/vestry/g)).toHaveLength(300);
 });

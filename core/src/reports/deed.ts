@@ -6,9 +6,18 @@ import type { Ledger } from '../records/ledger';
 import type { Cemetery, Owner } from '../records/types';
 import { formatPrice } from '../text/money';
 import { countOf } from '../text/phrases';
-import { centredLines, lines, signatureLine, space, together, type Block } from './layout/blocks';
+import {
+  centredLines,
+  fitsOnePage,
+  lines,
+  signatureLine,
+  space,
+  stacked,
+  together,
+  type Block,
+} from './layout/blocks';
 import { makeDocument, titleBlocks, type PrintedDocument, type Printing } from './layout/document';
-import { frameOf } from './layout/style';
+import { frameOf, type Frame, type TypeName } from './layout/style';
 import { runLabels } from './runs';
 
 const TITLE = 'Certificate of interment rights';
@@ -48,32 +57,51 @@ export function gravesOfDeed(ledger: Ledger, ownerId: string): string {
   return `${runs.join('; ')} (${countOf(graves.length, 'grave')})`;
 }
 
-/** One page, unless the wording or the list of plots is too long for one. */
-export function deedCertificate(ledger: Ledger, deed: Owner, printing: Printing): PrintedDocument {
+/** The usual certificate, and a closer one for long wording or many plots. */
+const SETTINGS = {
+  roomy: { type: 'body', gap: 14 },
+  close: { type: 'small', gap: 4 },
+} as const;
+
+function deedBlocks(
+  ledger: Ledger,
+  deed: Owner,
+  frame: Frame,
+  setting: keyof typeof SETTINGS,
+): Block[] {
   const { cemetery } = ledger;
-  const frame = frameOf(printing.paper);
-  const fact = (label: string, text: string, type: 'body' | 'heading' = 'body'): Block[] =>
+  const { type, gap } = SETTINGS[setting];
+  const fact = (label: string, text: string, factType: TypeName = type): Block[] =>
     together(
       [
-        space(14),
+        space(gap),
         ...centredLines(label, 'label', frame.width),
-        ...centredLines(text || 'Not recorded', type, frame.width),
+        ...centredLines(text || 'Not recorded', factType, frame.width),
       ],
       frame,
     );
-  const wording = lines(deedWordingOf(cemetery), 'body', frame.width);
+  const wording = lines(deedWordingOf(cemetery), type, frame.width);
   const signatures = [signatureLine('For the cemetery'), signatureLine('Holder')];
-  const blocks = [
+  return [
     ...titleBlocks(cemetery, TITLE, frame),
     ...fact('Holder', deed.name, 'heading'),
     ...fact('Deed number', deed.deedNumber),
     ...fact('Date of purchase', formatDate(deed.purchaseDate, 'long')),
     ...fact('Price paid', formatPrice(deed.priceCents, cemetery.currency)),
     ...fact('Plots', gravesOfDeed(ledger, deed.id)),
-    space(28),
+    space(2 * gap),
     ...wording.slice(0, -1),
     ...together([...wording.slice(-1), ...signatures], frame),
   ];
+}
+
+/** One page, unless even small type can't fit it all on one: nothing is ever left out. */
+export function deedCertificate(ledger: Ledger, deed: Owner, printing: Printing): PrintedDocument {
+  const frame = frameOf(printing.paper);
+  const roomy = deedBlocks(ledger, deed, frame, 'roomy');
+  const blocks = fitsOnePage(stacked(roomy), frame)
+    ? roomy
+    : deedBlocks(ledger, deed, frame, 'close');
   const subject = `deed ${deed.deedNumber || deed.name}`;
-  return makeDocument({ cemetery, title: TITLE, subject }, blocks, printing);
+  return makeDocument({ cemetery: ledger.cemetery, title: TITLE, subject }, blocks, printing);
 }
