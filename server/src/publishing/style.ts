@@ -1,22 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { sep } from 'node:path';
+import { COLORS } from '@cemetery/core/colors';
 import { trusted, type Markup } from '@cemetery/core/text/html';
-
-/** The app's colours, under the same names. A test holds them to its theme. */
-export const COLORS = {
-  page: '#F0E6D2',
-  bar: '#D9C6A5',
-  card: '#FFFFFF',
-  umber: '#8B5E3C',
-  bark: '#4A3725',
-  ink: '#2F2F2F',
-  quiet: '#6B5D4F',
-  olive: '#656E55',
-  moss: '#4A5D23',
-  linen: '#E5D4C1',
-  field: '#F7F5F2',
-  edge: '#A68B5B',
-} as const;
 
 const FONT_FILES = { Caps: /MateSC-Regular\.\w+\.ttf$/, Text: /CrimsonText_400Regular\.\w+\.ttf$/ };
 
