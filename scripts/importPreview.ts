@@ -67,6 +67,11 @@ function preview(): object {
   return { added, skipped, reserved, errors, burials };
 }
 
+// `| head` closes the pipe early, which is no fault.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 try {
   console.log(JSON.stringify(preview(), null, 2));
 } catch (error) {
