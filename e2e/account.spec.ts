@@ -84,3 +84,12 @@ test('a keeper’s account is not deleted, and a volunteer’s goes with its cop
   await expect(button(page, 'Create cemetery')).toBeVisible();
   await expect(page.getByText('Maple Hill')).toHaveCount(0);
 });
+
+test('a password can be shown while it is typed', async ({ page }) => {
+  await page.goto('/sign-in');
+  await field(page, 'Password').fill(password);
+  await expect(field(page, 'Password')).toHaveJSProperty('type', 'password');
+  await button(page, 'Show what is typed').click();
+  await expect(field(page, 'Password')).toHaveJSProperty('type', 'text');
+  await expect(field(page, 'Password')).toHaveValue(password);
+});

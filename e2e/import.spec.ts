@@ -52,6 +52,7 @@ test('30 rows with 5 duplicates and a nameless one @acceptance-6', async ({ page
 });
 
 test('a section grows to fit, with no signal @acceptance-7', async ({ page, cemetery }) => {
+  await cemetery.addSection({ name: 'North' });
   const at = await cemetery.addSection({ name: 'East', rows: 5 });
   await openImport(page, cemetery);
   await page.context().setOffline(true);
@@ -64,7 +65,7 @@ test('a section grows to fit, with no signal @acceptance-7', async ({ page, ceme
   await finish(page);
   await expect(page.getByRole('img', { name: '79 available' })).toBeVisible();
   const ledger = await cemetery.read();
-  expect(ledger.sections).toMatchObject([{ name: 'East', rows: 8 }]);
+  expect(ledger.sections).toMatchObject([{ rows: 5 }, { name: 'East', rows: 8 }]);
   expect(plotAt(ledger, at(8, 2))?.status).toBe('occupied');
 });
 

@@ -10,6 +10,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { tell } from '@/lib/dialogs';
 import { mapTarget } from '@/lib/map/target';
 import { placing } from '@/lib/placing';
+import { CemeteryRepository } from '@/repositories/cemeteryRepository';
 import { useLatest } from './useLatest';
 import { useCemetery } from './useLedger';
 import { useSignal } from './useSignal';
@@ -54,8 +55,12 @@ function usePlotLink(): void {
 
 /** Which section the map shows, and what is chosen or selected in it. */
 export function useMapState(ledger: Ledger): MapState {
-  const { replica } = useCemetery();
-  const [wanted, setWanted] = useState<Wanted>({});
+  const cemetery = useCemetery();
+  const { replica } = cemetery;
+  const [wanted, setWanted] = useState<Wanted>({ sectionId: cemetery.lastSectionId });
+  useEffect(() => {
+    if (wanted.sectionId) CemeteryRepository.rememberSection(cemetery, wanted.sectionId);
+  }, [cemetery, wanted.sectionId]);
   const section = ledger.live('section', wanted.sectionId ?? '') ?? ledger.sections[0];
   // Another phone may have shrunk or deleted the section, or joined a selected plot.
   const { choice, selection: picked } = section?.id === wanted.sectionId ? wanted : ({} as Wanted);

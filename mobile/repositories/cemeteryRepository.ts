@@ -19,12 +19,15 @@ import { database, deviceMemos } from '@/services/database';
 import { PhotoFolder } from '@/services/photoFolder';
 
 const SAMPLE_SEED = 1887;
+const LAST_SECTION_MEMO = 'last-section';
 
 export const CEMETERIES_KEY = 'cemeteries';
 
 export interface OpenCemetery {
   replica: Replica;
   memos: Memos;
+  /** The section that the map showed last. */
+  lastSectionId?: string;
 }
 
 /** The cemetery on screen. */
@@ -42,13 +45,17 @@ function lastOpenedMemo(): string {
   return `last-opened:${account()}`;
 }
 
+async function load(copy: Copy): Promise<OpenCemetery> {
+  const memos = new Memos(database, copy.id);
+  const lastSectionId = (await memos.read<string>(LAST_SECTION_MEMO)) ?? undefined;
+  const replica = await Replica.open(new SqlReplicaStore(database, copy.id), copy);
+  return { replica, memos, lastSectionId };
+}
+
 function open(copy: Copy): Promise<OpenCemetery> {
   let cemetery = opened.get(copy.id);
   if (!cemetery) {
-    cemetery = Replica.open(new SqlReplicaStore(database, copy.id), copy).then((replica) => ({
-      replica,
-      memos: new Memos(database, copy.id),
-    }));
+    cemetery = load(copy);
     opened.set(copy.id, cemetery);
     cemetery.catch(() => opened.delete(copy.id));
   }
@@ -94,6 +101,13 @@ export const CemeteryRepository = {
     const copy =
       (await list()).find(isLast) ?? (await listCopies(database, SAMPLE_ACCOUNT)).find(isLast);
     currentCemetery.set(copy ? await open(copy) : null);
+  },
+
+  rememberSection(cemetery: OpenCemetery, sectionId: string): void {
+    if (cemetery.lastSectionId === sectionId) return;
+    cemetery.lastSectionId = sectionId;
+    // If this can't be stored, the map merely opens on another section.
+    cemetery.memos.write(LAST_SECTION_MEMO, sectionId).catch(() => undefined);
   },
 
   async leave(): Promise<void> {

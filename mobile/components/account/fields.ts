@@ -38,6 +38,7 @@ export const NEW_PASSWORD_INPUT = {
   icon: 'lock-closed-outline',
   secureTextEntry: true,
   autoCapitalize: 'none',
+  autoCorrect: false,
   autoComplete: 'new-password',
   hint: 'At least 8 characters.',
 } as const;

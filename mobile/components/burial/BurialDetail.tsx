@@ -2,6 +2,7 @@ import { BURIAL_DATES } from '@cemetery/core/actions/burialsForm';
 import { formatDate } from '@cemetery/core/dates/partialDate';
 import { cellLabel } from '@cemetery/core/grid/labels';
 import { plotAt } from '@cemetery/core/grid/plots';
+import { graveWords } from '@cemetery/core/grid/plotWords';
 import type { Ledger } from '@cemetery/core/records/ledger';
 import type { Burial } from '@cemetery/core/records/types';
 import { dotted } from '@cemetery/core/text/phrases';
@@ -31,7 +32,10 @@ function PlotRow({ ledger, cellId }: { ledger: Ledger; cellId: string }): ReactE
     <RecordRow
       icon="grid-outline"
       title={plot.label}
-      detail={dotted(plot.cells.length > 1 && `Grave ${grave}`, 'Show on the map')}
+      detail={dotted(
+        plot.cells.length > 1 && `Grave ${graveWords(plot, cellId)}`,
+        'Show on the map',
+      )}
       onPress={() => showOnMap(cellId)}
     />
   );
@@ -108,7 +112,9 @@ export function BurialDetail({ burial }: { burial: Burial }): ReactElement {
         <Card title="Headstone">
           <HeadstonePhoto photoId={photoId} />
           <Text tone="quiet">
-            {burial.photoPublic ? 'Shown on the public page.' : 'Not shown on the public page.'}
+            {burial.photoPublic
+              ? 'Goes on the public page when you publish.'
+              : 'Not shown on the public page.'}
           </Text>
         </Card>
       )}

@@ -1,3 +1,4 @@
+import { sectionIdOf } from '@cemetery/core/ids';
 import { doubtfulPlots, type PlannedRow } from '@cemetery/core/import/plan';
 import type { SheetRow } from '@cemetery/core/import/sheet';
 import { countOf } from '@cemetery/core/text/phrases';
@@ -9,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import type { ImportRun } from '@/hooks/useImport';
 import { useLedger } from '@/hooks/useLedger';
 import { confirm } from '@/lib/dialogs';
-import { goHome } from '@/lib/navigation';
+import { goHome, showSectionOnMap } from '@/lib/navigation';
 import { showToast } from '@/lib/toasts';
 import { ListCard } from '@/components/ui/ListCard';
 import { RowLists } from './RowLists';
@@ -39,6 +40,11 @@ export function SummaryStep({ run, rows, leftOut }: Props): ReactElement {
       showToast({ message: `${countOf(plots.length, 'plot')} reserved` });
     }
   };
+  const seeMap = (): void => {
+    const [cellId] = rows.find((row) => row.outcome === 'added' && row.label)?.cellIds ?? [];
+    if (cellId) showSectionOnMap(sectionIdOf(cellId));
+    else goHome('/map');
+  };
 
   return (
     <Screen
@@ -46,7 +52,7 @@ export function SummaryStep({ run, rows, leftOut }: Props): ReactElement {
       footer={
         <>
           <Button label="Undo import" kind="secondary" className="flex-1" onPress={undo} />
-          <Button label="See the map" className="flex-1" onPress={() => goHome('/map')} />
+          <Button label="See the map" className="flex-1" onPress={seeMap} />
         </>
       }
     >

@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useRefusal } from '@/hooks/useAccess';
+import { useGuard, useRefusal } from '@/hooks/useAccess';
 import { useLedger } from '@/hooks/useLedger';
 import { useMapState } from '@/hooks/useMapState';
 import { useSectionEditor } from '@/hooks/useSectionEditor';
@@ -15,6 +16,8 @@ import { UnplacedButton } from './UnplacedButton';
 function NoSections({ unplaced }: { unplaced: number }): ReactElement {
   const openEditor = useSectionEditor();
   const locked = useRefusal('sections') !== null;
+  const noImport = useRefusal('import');
+  const guard = useGuard();
   const waiting = useSignal(placing);
   return (
     <EmptyState
@@ -23,6 +26,12 @@ function NoSections({ unplaced }: { unplaced: number }): ReactElement {
       text="A section is a block of the ground, drawn as rows of plots. Copy it from the old plan; it can be changed later."
     >
       <Button label="Add section" locked={locked} onPress={() => openEditor()} />
+      <Button
+        label="Import a spreadsheet"
+        kind="secondary"
+        locked={noImport !== null}
+        onPress={() => guard(noImport) && router.push('/import')}
+      />
       <UnplacedButton count={unplaced} />
       {waiting && <PlacingBar description={waiting.description} />}
     </EmptyState>

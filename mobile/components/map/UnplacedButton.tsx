@@ -22,7 +22,7 @@ export const UnplacedButton = memo(function UnplacedButton({
         maxFontSizeMultiplier={1.3}
         className={`px-2 py-1 ${count > 0 ? 'rounded-xl bg-linen' : 'underline'}`}
       >
-        {formatCount(count)} unplaced
+        {count > 0 ? `${formatCount(count)} unplaced` : 'Unplaced burials'}
       </Text>
     </Touchable>
   );

@@ -20,7 +20,7 @@ export function DeedScreen({ ownerId }: { ownerId?: string }): ReactElement {
         .sort((a, b) => compareText(a.label, b.label)),
     [ledger],
   );
-  const needed = options.length > 0 ? 'Choose a deed' : 'There are no deeds yet';
+  const needed = options.length > 0 ? 'Choose the holder' : 'There are no deeds yet';
   return (
     <PrintScreen
       title="Deed"

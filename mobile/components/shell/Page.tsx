@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { goBack } from '@/lib/navigation';
+import { clearOldToast } from '@/lib/toasts';
 
 export interface PageProps {
   title: string;
@@ -37,6 +38,9 @@ export function Page({
   // On the web, a tab that is out of sight would still take the keyboard's focus. Hidden this
   // way, it keeps its layout for when it comes back.
   const hidden = !useIsFocused();
+  useEffect(() => {
+    if (!tab) clearOldToast();
+  }, [tab]);
   return (
     <KeyboardAvoidingView
       behavior="padding"

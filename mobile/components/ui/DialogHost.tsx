@@ -27,7 +27,7 @@ export function DialogHost(): ReactElement | null {
       onClose={() => choose(null)}
       onGone={() => closing && finish(closing.value)}
     >
-      <ScrollView className="grow-0" contentContainerClassName="gap-3 p-1">
+      <ScrollView className="-m-1 grow-0" contentContainerClassName="gap-3 p-1">
         {Boolean(dialog.message) && <Text selectable>{dialog.message}</Text>}
         {dialog.choices.map(({ label, value, kind }, index) => (
           <Button key={index} label={label} kind={kind} onPress={() => choose(value)} />

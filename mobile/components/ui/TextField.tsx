@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { COLORS } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -28,9 +29,11 @@ export function TextField({
   hint,
   error,
   onTan,
+  secureTextEntry: secret,
   className = '',
   ...input
 }: Props): ReactElement {
+  const [revealed, setRevealed] = useState(false);
   const dark = onTan ? 'bark' : undefined;
   return (
     <View className={`gap-1 ${className}`}>
@@ -49,9 +52,19 @@ export function TextField({
           aria-invalid={Boolean(error)}
           placeholderTextColor={COLORS.quiet}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`rounded-xl border bg-field py-2.5 pr-3 font-serif text-lg text-ink ${error ? 'border-danger' : 'border-edge'} ${icon ? 'pl-11' : 'pl-3'} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+          className={`rounded-xl border bg-field py-2.5 font-serif text-lg text-ink ${error ? 'border-danger' : 'border-edge'} ${icon ? 'pl-11' : 'pl-3'} ${secret ? 'pr-12' : 'pr-3'} ${input.multiline ? 'min-h-24' : 'min-h-12'}`}
+          secureTextEntry={secret && !revealed}
           {...input}
         />
+        {secret && (
+          <IconButton
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+            label={revealed ? 'Hide what is typed' : 'Show what is typed'}
+            color="quiet"
+            className="absolute right-1"
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
         {icon && (
           <View className="pointer-events-none absolute left-3">
             <Icon name={icon} size={22} color="quiet" />

@@ -1,5 +1,6 @@
+import { useSegments } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSignal } from '@/hooks/useSignal';
 import { currentToast } from '@/lib/toasts';
@@ -10,6 +11,9 @@ import { Touchable } from './Touchable';
 const SHOWN_MS = 5_000;
 const SHOWN_WITH_ACTION_MS = 15_000;
 
+/** The web knows `box-none` only from a style sheet. */
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
+
 function dismiss(): void {
   currentToast.set(null);
 }
@@ -17,7 +21,8 @@ function dismiss(): void {
 /** Lies over the header's title, the one place where it hides no control. */
 export function ToastHost(): ReactElement {
   const toast = useSignal(currentToast);
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  const onTab = useSegments().some((segment) => segment === '(tabs)');
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -28,8 +33,8 @@ export function ToastHost(): ReactElement {
   return (
     <View
       role="status"
-      className="absolute left-14 right-2 items-center"
-      style={{ top: top + 6, pointerEvents: 'box-none' }}
+      className={`absolute items-center ${onTab ? 'ml-2 mr-14' : 'ml-12 mr-2'}`}
+      style={[styles.passThrough, { top: top + 6, left, right }]}
     >
       {toast && (
         <View className="w-full max-w-lg flex-row items-center rounded-2xl bg-bark pl-3">
