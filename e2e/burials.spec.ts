@@ -305,7 +305,7 @@ test('unplaced burials are recorded, listed by note and placed as a group', asyn
 }) => {
   const at = await cemetery.addSection();
   await enter(page, cemetery);
-  await button(page, 'Unplaced burials').click();
+  await button(page, 'Unplaced').click();
   await button(page, 'Record an unplaced burial').click();
   await fillBurial(page, { name: 'Amos Lind' });
   await field(page, 'Location note').fill('Lot 14');

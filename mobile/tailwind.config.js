@@ -7,7 +7,7 @@ module.exports = {
   darkMode: 'class',
   future: { hoverOnlyWhenSupported: true },
   theme: {
-    screens: { wide: `${WIDE_SCREEN}px` },
+    screens: { tiny: { max: '359px' }, wide: `${WIDE_SCREEN}px` },
     // Tailwind's reset takes the placeholders' colour from gray-400.
     colors: { transparent: 'transparent', gray: { 400: COLORS.quiet }, ...COLORS },
     // Crimson Text and Mate SC have small letters, so the scale starts at 16.

@@ -14,7 +14,12 @@ const Key = memo(function Key({ status, plots }: { status: PlotStatus; plots: nu
   const { fill, ink, symbol } = LOOKS[status];
   const count = formatCount(plots);
   return (
-    <View accessible role="img" aria-label={`${count} ${status}`} className="items-center">
+    <View
+      accessible
+      role="img"
+      aria-label={`${count} ${status}`}
+      className="items-center tiny:w-1/2 tiny:flex-row-reverse tiny:justify-between tiny:px-2"
+    >
       <Text variant="heading" tone="moss" maxFontSizeMultiplier={1.3}>
         {count}
       </Text>

@@ -106,7 +106,12 @@ export function MapCanvas(props: Props): ReactElement {
       <MapToolbar hidden={covered > 0} tools={tools}>
         <IconButton icon="remove" label="Zoom out" onPress={controls.zoomOut} />
         <IconButton icon="add" label="Zoom in" onPress={controls.zoomIn} />
-        <IconButton icon="scan-outline" label="Fit the section" onPress={controls.fit} />
+        <IconButton
+          icon="scan-outline"
+          label="Fit the section"
+          className="tiny:hidden"
+          onPress={controls.fit}
+        />
       </MapToolbar>
     </>
   );

@@ -32,7 +32,15 @@ function NoSections({ unplaced }: { unplaced: number }): ReactElement {
         locked={noImport !== null}
         onPress={() => guard(noImport) && router.push('/import')}
       />
-      <UnplacedButton count={unplaced} />
+      {unplaced > 0 ? (
+        <UnplacedButton count={unplaced} />
+      ) : (
+        <Button
+          label="Record a burial with no plot"
+          kind="plain"
+          onPress={() => router.push('/burial/unplaced')}
+        />
+      )}
       {waiting && <PlacingBar description={waiting.description} />}
     </EmptyState>
   );

@@ -20,9 +20,9 @@ export const UnplacedButton = memo(function UnplacedButton({
         tone="bark"
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
-        className={`px-2 py-1 ${count > 0 ? 'rounded-xl bg-linen' : 'underline'}`}
+        className={`py-1 ${count > 0 ? 'rounded-xl bg-linen px-2' : 'underline'}`}
       >
-        {count > 0 ? `${formatCount(count)} unplaced` : 'Unplaced burials'}
+        {count > 0 ? `${formatCount(count)} unplaced` : 'Unplaced'}
       </Text>
     </Touchable>
   );

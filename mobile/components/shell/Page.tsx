@@ -4,8 +4,9 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useSignal } from '@/hooks/useSignal';
 import { goBack } from '@/lib/navigation';
-import { clearOldToast } from '@/lib/toasts';
+import { clearOldToast, currentToast } from '@/lib/toasts';
 
 export interface PageProps {
   title: string;
@@ -21,6 +22,23 @@ export interface PageProps {
   /** Stays in view under the content and above the keyboard: a form's buttons. */
   footer?: ReactNode;
   children: ReactNode;
+}
+
+function Title({ title }: { title: string }): ReactElement {
+  // Its ends would stick out from under the message.
+  const covered = useSignal(currentToast) !== null;
+  return (
+    <Text
+      variant="heading"
+      tone="bark"
+      role="heading"
+      aria-level={1}
+      numberOfLines={2}
+      className={`flex-1 ${covered ? 'opacity-0 wide:opacity-100' : 'opacity-100'}`}
+    >
+      {title}
+    </Text>
+  );
 }
 
 /** The header bar and a column of content, clear of the notch, the home bar and the keyboard. */
@@ -49,16 +67,7 @@ export function Page({
       <View className="bg-bar" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <View className={`min-h-14 flex-row items-center gap-1 pr-2 ${back ? 'pl-1' : 'pl-4'}`}>
           {back && <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
-          <Text
-            variant="heading"
-            tone="bark"
-            role="heading"
-            aria-level={1}
-            numberOfLines={2}
-            className="flex-1"
-          >
-            {title}
-          </Text>
+          <Title title={title} />
           {actions}
         </View>
       </View>

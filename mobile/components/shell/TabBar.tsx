@@ -33,6 +33,7 @@ const Tab = memo(function Tab(props: {
       <Text
         variant="label"
         tone={tone}
+        className="tiny:text-sm"
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
