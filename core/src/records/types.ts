@@ -13,7 +13,6 @@ export type Owner = RecordOf<'owner'>;
 export type Burial = RecordOf<'burial'>;
 export type Transfer = RecordOf<'transfer'>;
 export type Photo = RecordOf<'photo'>;
-export type Notice = RecordOf<'notice'>;
 
 export type Tier = Cemetery['tier'];
 export type Capacity = Cell['capacity'];
