@@ -22,12 +22,14 @@ import {
   type Block,
 } from './layout/blocks';
 import { oneLine } from './layout/measure';
-import { COLUMN_GAP, NUMBER_WIDTH, type Frame } from './layout/style';
+import { COLUMN_GAP, DATE_WIDTH, NUMBER_WIDTH, TYPES, type Frame } from './layout/style';
 
 const HEADINGS = ['No.', 'Name', 'Born', 'Died', 'Buried', 'Plot', 'Remains'];
-const WIDTHS = { number: NUMBER_WIDTH, date: 78, plot: 132, remains: 58 };
+const WIDTHS = { number: NUMBER_WIDTH, date: DATE_WIDTH, plot: 132, remains: 58 };
 /** A longer inscription follows the last entry, so that its own entry stays in one piece. */
 const INSCRIPTION_LINES = 12;
+/** Right-to-left letters would turn a whole line round. */
+const LATIN = /^[ -\u024f–’]*$/;
 
 export interface RegisterTable {
   frame: Frame;
@@ -79,6 +81,23 @@ function detailsOf(burial: Burial): string {
   return oneLine(dotted(burial.veteran && 'Veteran', facts));
 }
 
+/** Printing takes time by the cell, so these four are one line with tabs where none of them wraps. */
+function dateAndPlotCells(dates: readonly string[], place: string): Block[] {
+  const cells = [
+    ...dates.map((date) => passage(date, 'entry', WIDTHS.date)),
+    passage(place, 'entry', WIDTHS.plot),
+  ];
+  const { lineHeight: height } = TYPES.entry;
+  if (!LATIN.test(place) || cells.some((cell) => cell.height > height)) return cells;
+  const width = dates.length * (WIDTHS.date + COLUMN_GAP) + WIDTHS.plot;
+  return [
+    {
+      height,
+      content: markup`<p class="entry tabbed w${width}">${[...dates, place].join('\t')}</p>`,
+    },
+  ];
+}
+
 /** Lines that may run on to another page, with the entry's number beside the first. */
 function numbered(blocks: readonly Block[], number: string): Block[] {
   return blocks.map((block, index) =>
@@ -117,8 +136,7 @@ export function registerEntry(
   const columns = sideBySide([
     passage(number, 'entry', WIDTHS.number),
     passage(name, 'name', nameWidth, withSurnameMarked(name, oneLine(burial.surname))),
-    ...dates.map((date) => passage(date, 'entry', WIDTHS.date)),
-    passage(place, 'entry', WIDTHS.plot),
+    ...dateAndPlotCells(dates, place),
     passage(remains, 'entry', WIDTHS.remains),
   ]);
   const row = ruled(

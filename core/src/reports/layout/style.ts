@@ -30,6 +30,7 @@ export const ROW_SPACING = 7;
 export const SIGNATURE_HEIGHT = 84;
 export const COLUMN_GAP = 8;
 export const NUMBER_WIDTH = 42;
+export const DATE_WIDTH = 78;
 
 /** The room between the margins, the running head and the foot, in pixels. */
 export interface Frame {
@@ -103,6 +104,7 @@ main{min-height:${frame.height}px}
 header,footer{display:flex;justify-content:space-between;height:${RUNNING_LINE_HEIGHT}px}
 footer{align-items:flex-end}
 .centred{text-align:center}
+.tabbed{white-space:pre;tab-size:${DATE_WIDTH + COLUMN_GAP}px}
 .indented{margin-left:${NUMBER_WIDTH + COLUMN_GAP}px}
 .row{padding:3px 0;border-bottom:1px solid #bbb}
 .row.label{border-color:#000}
