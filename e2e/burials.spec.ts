@@ -250,6 +250,11 @@ test('a full disk is reported, and the form is kept until the save works', async
   await button(page, 'Save').click();
   await expect.poll(() => groundAt(page, 1, 1)).toBe('occupied');
   await expect.poll(() => burialsOf(cemetery)).toHaveLength(1);
+
+  // With the server out of reach, a restart can find the burial only on the disk.
+  await page.route('**/sync?*', (route) => route.abort());
+  await page.reload();
+  await expect.poll(() => groundAt(page, 1, 1)).toBe('occupied');
 });
 
 test('an edit leaves alone what another device changed meanwhile', async ({ page, cemetery }) => {

@@ -55,5 +55,5 @@ export async function wipeCopy(database: Database, copyId: number): Promise<void
       await sql.run(`DELETE FROM ${table} WHERE copy_id = ?`, [copyId]);
     await sql.run('DELETE FROM copies WHERE id = ?', [copyId]);
   });
-  await database.all('PRAGMA wal_checkpoint(TRUNCATE)');
+  await database.emptyLog();
 }

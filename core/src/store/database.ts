@@ -18,11 +18,21 @@ export class Database {
   async configure(): Promise<void> {
     // Nothing else opens the file. The web can keep a write-ahead log only under this lock.
     await this.all('PRAGMA locking_mode = EXCLUSIVE');
+    // For a new file. The web pays for each read, however short.
+    await this.run('PRAGMA page_size = 16384');
     // A save then waits for the disk once, not three times, and still outlasts a power cut.
-    await this.all('PRAGMA journal_mode = WAL');
+    // A full disk may put the change off, and must not keep the records from opening.
+    await this.all('PRAGMA journal_mode = WAL').catch(() => undefined);
     await this.run('PRAGMA synchronous = FULL');
     // Otherwise what an edit or a wipe has removed would stay readable in the file.
     await this.all('PRAGMA secure_delete = ON');
+    // Up to 32 MB. Ids are random, so with less a large cemetery's pages are read again and again.
+    await this.run('PRAGMA cache_size = -32000');
+  }
+
+  /** Moves the log into the database, and gives its room back. */
+  async emptyLog(): Promise<void> {
+    await this.all('PRAGMA wal_checkpoint(TRUNCATE)');
   }
 
   all<Row>(sql: string, params?: SqlValue[]): Promise<Row[]> {

@@ -53,9 +53,9 @@ export class SqlReplicaStore implements ReplicaStore {
     }));
   }
 
-  commit(commit: Commit): Promise<QueueCounts> {
+  async commit(commit: Commit): Promise<QueueCounts> {
     const { copyId } = this;
-    return this.database.transaction(async (sql) => {
+    const counts = await this.database.transaction(async (sql) => {
       if (commit.afresh) await sql.run('DELETE FROM records WHERE copy_id = ?', [copyId]);
       await removeRecords(sql, copyId, commit.remove ?? []);
       await writeRecords(sql, copyId, commit.records ?? {}, commit.onProgress);
@@ -72,6 +72,9 @@ export class SqlReplicaStore implements ReplicaStore {
       }
       return this.readCounts(sql);
     });
+    // A long log slows the next start. The records are safe in it whether or not this works.
+    if (commit.afresh) await this.database.emptyLog().catch(() => undefined);
+    return counts;
   }
 
   noteAttempt(opIds: string[]): Promise<void> {
