@@ -94,3 +94,21 @@ test('the map opens on the section that it showed last', async ({ page, cemetery
   await page.reload();
   await expect(page.getByLabel(/^Map of East/)).toBeVisible();
 });
+
+test('the Tab key stays out of the map while the burial form covers it @desktop', async ({
+  page,
+  cemetery,
+}) => {
+  await cemetery.addSection();
+  await enter(page, cemetery);
+  await tapPlot(page, 1, 1);
+  const add = page.locator('button', { hasText: 'Add burial' });
+  await add.click();
+  await expect(field(page, 'Full name')).toBeFocused();
+  for (let press = 0; press < 8; press += 1) {
+    await page.keyboard.press('Shift+Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
+  await button(page, 'Back').click();
+  await expect(add).toHaveAttribute('tabindex', '0');
+});

@@ -2,14 +2,16 @@ import { blockAround, squareOfCell, type Block } from '@cemetery/core/grid/squar
 import { squareIndex, type Survey } from '@cemetery/core/grid/survey';
 import { positionOf } from '@cemetery/core/ids';
 import type { Ledger } from '@cemetery/core/records/ledger';
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTiling, type MapCamera } from '@/hooks/useMapCamera';
+import { useSettled } from '@/hooks/useSettled';
 import { boxOf, type Point, type Stage } from '@/lib/map/camera';
 import { Headings } from './Headings';
 import { Layer } from './Layer';
 import { MapTile } from './MapTile';
 
+const FOLLOW_MS = 50;
 const UNMARKED: ReadonlySet<number> = new Set();
 
 function overlap(a: Block, b: Block): boolean {
@@ -38,7 +40,7 @@ export const MapPicture = memo(function MapPicture(props: Props) {
   const { zoom } = tiling;
   const scene = useMemo(() => ({ ledger, survey, pitch, zoom }), [ledger, survey, pitch, zoom]);
   // A save is nearly always to the chosen plot, so tiles away from it can follow a moment later.
-  const settled = useDeferredValue(scene);
+  const settled = useSettled(scene, FOLLOW_MS);
   const canWait = settled.zoom === zoom && settled.survey.section === section;
   const marks = useMemo(() => {
     const positions = Array.from(ringed, positionOf);

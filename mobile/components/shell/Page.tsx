@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -55,7 +55,8 @@ export function Page({
   const { top, bottom, left, right } = useSafeAreaInsets();
   // On the web, a tab that is out of sight would still take the keyboard's focus. Hidden this
   // way, it keeps its layout for when it comes back.
-  const hidden = !useIsFocused();
+  const { key } = useRoute();
+  const hidden = useNavigationState(({ routes, index }) => routes[index]?.key !== key);
   useEffect(() => {
     if (!tab) clearOldToast();
   }, [tab]);

@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -46,12 +45,11 @@ const Tab = memo(function Tab(props: {
 
 /** Our own, because the stock bar has a fixed height that cuts off large text. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const covered = !useIsFocused();
   const open = useLatest((name: string) => navigation.navigate(name, undefined, { merge: true }));
   return (
     <View
       role="tablist"
-      className={`flex-row border-t border-bar bg-card ${covered ? 'web:invisible' : ''}`}
+      className="flex-row border-t border-bar bg-card"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {TABS.map((tab) => (
