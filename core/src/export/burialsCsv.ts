@@ -1,9 +1,8 @@
 import { cellLabel, colLabel, labelAt, rowLabel } from '../grid/labels';
-import { plotIdOf } from '../grid/plots';
 import { positionOf } from '../ids';
 import type { Ledger } from '../records/ledger';
-import type { Burial, Section } from '../records/types';
-import { walksOf } from '../reports/burialOrder';
+import type { Section } from '../records/types';
+import { walksOf, type Stop } from '../reports/burialOrder';
 import { csvFile, csvRows, dateCell, yesOrNo, type Row } from './csv';
 import { photoFileName } from './fileNames';
 
@@ -40,9 +39,8 @@ export const REMAINS_WORDS = { casket: 'Casket', cremains: 'Cremains' } as const
 
 type Place = Record<'section' | 'row' | 'plot' | 'label' | 'plotId', string>;
 
-function placeOf(ledger: Ledger, section: Section, cellId: string): Place {
+function placeOf(ledger: Ledger, section: Section, cellId: string, plotId: string): Place {
   const { row, col } = positionOf(cellId);
-  const plotId = plotIdOf(ledger, cellId);
   return {
     section: section.name,
     row: rowLabel(section, row),
@@ -52,9 +50,9 @@ function placeOf(ledger: Ledger, section: Section, cellId: string): Place {
   };
 }
 
-function burialRow(ledger: Ledger, section: Section | undefined, burial: Burial): Row {
+function burialRow(ledger: Ledger, section: Section | undefined, { burial, plotId }: Stop): Row {
   const { cellId, birth, death, burialDate, remains, photoId } = burial;
-  const place = section && cellId ? placeOf(ledger, section, cellId) : null;
+  const place = section && cellId && plotId ? placeOf(ledger, section, cellId, plotId) : null;
   return [
     burial.fullName,
     burial.surname || null,
@@ -85,10 +83,10 @@ function burialRow(ledger: Ledger, section: Section | undefined, burial: Burial)
 
 /** Each gives one section's rows. */
 export function burialParts(ledger: Ledger): (() => Row[])[] {
-  return walksOf(ledger, ledger.allLive('burial')).map(
-    ({ section, burials }) =>
+  return walksOf(ledger).map(
+    ({ section, stops }) =>
       () =>
-        burials().map((burial) => burialRow(ledger, section, burial)),
+        stops().map((stop) => burialRow(ledger, section, stop)),
   );
 }
 

@@ -26,7 +26,7 @@ function csvCell(cell: Row[number]): Row[number] {
 }
 
 function csvLines(rows: readonly Row[]): string {
-  return rows.map((row) => row.map(csvCell).join(',') + LINE_END).join('');
+  return [...rows.map((row) => row.map(csvCell).join(',')), ''].join(LINE_END);
 }
 
 /** A CSV file, or the start of one that `csvRows` continues. */

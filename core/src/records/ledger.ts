@@ -19,9 +19,9 @@ class Index<T extends { id: string }> {
     bucket.set(after.id, after);
   }
 
-  keysWithSeveral(): string[] {
+  keysWithAtLeast(count: number): string[] {
     const keys: string[] = [];
-    this.buckets.forEach((bucket, key) => bucket.size > 1 && keys.push(key));
+    this.buckets.forEach((bucket, key) => bucket.size >= count && keys.push(key));
     return keys;
   }
 
@@ -136,7 +136,12 @@ export class Ledger {
 
   /** The ids of cells that hold more than one burial. */
   sharedGraves(): string[] {
-    return this.contents.burialsByCell.keysWithSeveral();
+    return this.contents.burialsByCell.keysWithAtLeast(2);
+  }
+
+  /** What to ask `burialsInSection` for to get every burial. The unplaced sort after any id. */
+  burialPlaces(): string[] {
+    return this.contents.burialsBySection.keysWithAtLeast(1);
   }
 
   burialsInSection(sectionId: string): Burial[] {

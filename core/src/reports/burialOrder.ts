@@ -1,8 +1,7 @@
 import type { PartialDate } from '../dates/partialDate';
 import { plotIdOf } from '../grid/plots';
-import { sectionIdOf, squareOf } from '../ids';
+import { squareOf } from '../ids';
 import type { Ledger } from '../records/ledger';
-import { isDeleted } from '../records/recordSet';
 import type { Burial, Section } from '../records/types';
 import { compareText, fold } from '../text/fold';
 
@@ -24,17 +23,14 @@ function earlierFirst(a: Burial, b: Burial): number {
   return dateRank(a) - dateRank(b) || compareText(a.id, b.id);
 }
 
-function sortedBy(
-  burials: readonly Burial[],
-  rankOf: (burial: Burial) => number,
-  textOf: (burial: Burial) => string,
-): Burial[] {
-  return burials
-    .map((burial) => ({ burial, rank: rankOf(burial), text: textOf(burial) }))
-    .sort(
-      (a, b) => a.rank - b.rank || compareText(a.text, b.text) || earlierFirst(a.burial, b.burial),
-    )
-    .map(({ burial }) => burial);
+interface Ranked {
+  burial: Burial;
+  rank: number;
+  text: string;
+}
+
+function byRankThenText(a: Ranked, b: Ranked): number {
+  return a.rank - b.rank || compareText(a.text, b.text) || earlierFirst(a.burial, b.burial);
 }
 
 /** The tab sorts before a space, so every Lee comes before a Lee Smith. */
@@ -42,46 +38,69 @@ function nameKey({ surname, fullName }: Burial): string {
   return `${fold(surname) || fold(fullName)}\t${fold(fullName)}`;
 }
 
+function namesWithin(burials: readonly Burial[], rankOf: (burial: Burial) => number): Burial[] {
+  return burials
+    .map((burial) => ({ burial, rank: rankOf(burial), text: nameKey(burial) }))
+    .sort(byRankThenText)
+    .map(({ burial }) => burial);
+}
+
 export function inSurnameOrder(burials: readonly Burial[]): Burial[] {
-  return sortedBy(burials, () => 0, nameKey);
+  return namesWithin(burials, () => 0);
 }
 
 export function inDateOrder(burials: readonly Burial[]): Burial[] {
-  return sortedBy(burials, dateRank, nameKey);
+  return namesWithin(burials, dateRank);
+}
+
+/** A burial, and the plot that it lies in. */
+export interface Stop {
+  burial: Burial;
+  plotId: string | null;
 }
 
 /** The burials of one section, or those that are unplaced. */
 export interface Walk {
   section: Section | undefined;
   /** In walking order. Sorted when asked for, so that only one section is worked on at a time. */
-  burials(): Burial[];
+  stops(): Stop[];
 }
 
 /** Row by row, a joined plot's graves together. */
-function alongTheRows(ledger: Ledger, burials: readonly Burial[]): Burial[] {
-  const rankOf = ({ cellId }: Burial): number =>
-    cellId ? squareOf(plotIdOf(ledger, cellId)) * 2 ** 16 + squareOf(cellId) : 0;
-  // Padding the numbers puts "Lot 9" before "Lot 10".
-  const noteOf = ({ cellId, locationNote }: Burial): string =>
-    cellId ? '' : fold(locationNote).replace(/\d+/g, (digits) => digits.padStart(9, '0'));
-  return sortedBy(burials, rankOf, noteOf);
+function alongTheRows(ledger: Ledger, sectionId: string): Stop[] {
+  // Looking for each grave among all the cemetery's cells takes longer than its line of a CSV.
+  const joined = new Set(
+    ledger.cellsOfSection(sectionId).flatMap((cell) => (cell.groupId ? cell.id : [])),
+  );
+  return ledger
+    .burialsInSection(sectionId)
+    .map((burial): Stop & Ranked => {
+      const { cellId, locationNote } = burial;
+      if (!cellId) return { burial, plotId: null, rank: 0, text: noteKey(locationNote) };
+      const plotId = joined.has(cellId) ? plotIdOf(ledger, cellId) : cellId;
+      return { burial, plotId, rank: squareOf(plotId) * 2 ** 16 + squareOf(cellId), text: '' };
+    })
+    .sort(byRankThenText);
 }
 
-/** The sections in the keeper's order, then the unplaced. */
-export function walksOf(ledger: Ledger, burials: readonly Burial[]): Walk[] {
-  const sections = [...ledger.sections, ...ledger.allStored('section').filter(isDeleted)];
-  const groups = new Map<string, Burial[]>(sections.map(({ id }) => [id, []]));
-  const unplaced: Burial[] = [];
-  for (const burial of burials) {
-    const sectionId = burial.cellId ? sectionIdOf(burial.cellId) : '';
-    (groups.get(sectionId) ?? unplaced).push(burial);
-  }
-  return [...groups, ['', unplaced] as const].map(([sectionId, group]) => ({
-    section: ledger.stored('section', sectionId),
-    burials: () => alongTheRows(ledger, group),
+/** Padding the numbers puts "Lot 9" before "Lot 10". */
+function noteKey(note: string): string {
+  return fold(note).replace(/\d+/g, (digits) => digits.padStart(9, '0'));
+}
+
+/** Every burial: the sections in the keeper's order, then any that are gone, then the unplaced. */
+export function walksOf(ledger: Ledger): Walk[] {
+  const places = new Set([...ledger.sections.map(({ id }) => id), ...ledger.burialPlaces().sort()]);
+  return Array.from(places, (place) => ({
+    section: ledger.stored('section', place),
+    stops: () => alongTheRows(ledger, place),
   }));
 }
 
 export function inWalkingOrder(ledger: Ledger, burials: readonly Burial[]): Burial[] {
-  return walksOf(ledger, burials).flatMap((walk) => walk.burials());
+  const wanted = new Set(burials);
+  return walksOf(ledger)
+    .flatMap((walk) => walk.stops())
+    .map(({ burial }) => burial)
+    .filter((burial) => wanted.has(burial));
 }
