@@ -1,17 +1,34 @@
+import type { Ledger } from '../records/ledger';
 import { forEachRecord } from '../records/recordSet';
-import type { Entity, RecordKey, RecordSet } from '../records/types';
+import { ENTITIES } from '../records/schemas';
+import type { Entity, RecordKey, RecordOf, RecordSet } from '../records/types';
 import type { SqlDriver, SqlValue } from './database';
 
 const ROWS_PER_STATEMENT = 500;
 const VALUES_PER_ROW = 3;
 
-/** One string per kind of record crosses from SQLite far faster than a row per record. */
-export async function readRecords(sql: Pick<SqlDriver, 'all'>, copyId: number): Promise<RecordSet> {
-  const rows = await sql.all<{ entity: Entity; bodies: string }>(
-    'SELECT entity, group_concat(body) AS bodies FROM records WHERE copy_id = ? GROUP BY entity',
-    [copyId],
-  );
-  return Object.fromEntries(rows.map(({ entity, bodies }) => [entity, JSON.parse(`[${bodies}]`)]));
+/** Ids are hexadecimal, so these cut any cemetery into slices of about one size. */
+const ID_CUTS = ['', '2', '4', '6', '8', 'a', 'c', 'e', '~'];
+
+/** One string crosses from SQLite far faster than a row per record. */
+const READ_SLICE = `SELECT group_concat(entity) AS entities, group_concat(body) AS bodies FROM records
+  WHERE copy_id = ? AND entity IN ('${ENTITIES.join("', '")}') AND id >= ? AND id < ?`;
+
+type Slice = Record<'entities' | 'bodies', string | null>;
+
+/** Puts each slice in the ledger while SQLite, on its own thread, reads the next. */
+export async function readRecords(sql: SqlDriver, copyId: number, ledger: Ledger): Promise<void> {
+  const putAway = async ({ entities, bodies }: Slice): Promise<void> => {
+    const kinds = (entities?.split(',') ?? []) as Entity[];
+    const records = JSON.parse(`[${bodies ?? ''}]`) as RecordOf<Entity>[];
+    records.forEach((record, index) => ledger.put(kinds[index] as Entity, record.id, record));
+  };
+  let slices: Slice[] = [];
+  for (let cut = 1; cut < ID_CUTS.length; cut += 1) {
+    const next = sql.all<Slice>(READ_SLICE, [copyId, ...ID_CUTS.slice(cut - 1, cut + 1)]);
+    [slices] = await Promise.all([next, ...slices.map(putAway)]);
+  }
+  await Promise.all(slices.map(putAway));
 }
 
 export async function writeRecords(

@@ -1,5 +1,5 @@
 import type { Op } from '../ops/op';
-import type { RecordSet } from '../records/types';
+import type { Ledger } from '../records/ledger';
 import type { Refusal } from '../rules/refusal';
 import type { Commit, QueueCounts, RejectedOp, ReplicaStore } from '../sync/store';
 import type { Database, SqlDriver } from './database';
@@ -14,8 +14,8 @@ export class SqlReplicaStore implements ReplicaStore {
     private readonly copyId: number,
   ) {}
 
-  readRecords(): Promise<RecordSet> {
-    return readRecords(this.database, this.copyId);
+  readInto(ledger: Ledger): Promise<void> {
+    return this.database.transaction((sql) => readRecords(sql, this.copyId, ledger));
   }
 
   async readCounts(sql: Pick<SqlDriver, 'all'> = this.database): Promise<QueueCounts> {

@@ -40,7 +40,8 @@ export class Replica {
   ) {}
 
   static async open(store: ReplicaStore, copy: Copy): Promise<Replica> {
-    const ledger = Ledger.from(copy.cemeteryId, await store.readRecords());
+    const ledger = new Ledger(copy.cemeteryId);
+    await store.readInto(ledger);
     return new Replica(store, copy, ledger, await store.readCounts());
   }
 

@@ -1,4 +1,5 @@
 import type { Op } from '../ops/op';
+import type { Ledger } from '../records/ledger';
 import type { RecordKey, RecordSet } from '../records/types';
 import type { Refusal } from '../rules/refusal';
 import type { Copy } from '../store/copies';
@@ -34,7 +35,7 @@ export interface Commit {
 
 /** Where a phone keeps one cemetery's records and its queue of ops. */
 export interface ReplicaStore {
-  readRecords(): Promise<RecordSet>;
+  readInto(ledger: Ledger): Promise<void>;
   readCounts(): Promise<QueueCounts>;
   /** The oldest waiting ops within both limits, and always at least one if any is waiting. */
   readWaiting(limit?: { ops: number; characters: number }): Promise<Op[]>;
