@@ -75,6 +75,14 @@ describe('joining', () => {
     ]);
   });
 
+  test('urn graves are urn graves again after an unjoin', () => {
+    const { ledger, at, plot } = north();
+    for (const col of [1, 2]) apply(ledger, editPlot(plot(1, col), { capacity: 'cremation' }));
+    apply(ledger, joinPlots(ledger, [at(1, 1), at(1, 2)]));
+    apply(ledger, unjoinPlot(ledger, plot(1, 1)));
+    expect([plot(1, 1).capacity, plot(1, 2).capacity]).toEqual(['cremation', 'cremation']);
+  });
+
   test('plots under different deeds are refused, naming both', () => {
     const { ledger, at, sell } = north();
     sell(at(1, 1), 'Edwin Dale');

@@ -77,6 +77,11 @@ export function joinWarning(ledger: Ledger, cellIds: readonly string[]): string 
 
 /** Each grave keeps the deed and the reservation, and gets room for the burials that lie in it. */
 export function unjoinPlot(ledger: Ledger, plot: Plot): Draft {
+  // Joining overwrote the first grave's own capacity. Urn graves are joined to their like.
+  const forUrns =
+    plot.capacity === 'cremation' ||
+    plot.cells.slice(1).every(({ capacity }) => capacity === 'cremation');
+  const first = forUrns ? 'cremation' : 'single';
   return {
     title: `Unjoin ${plot.label}`,
     edits: plot.cells.map(({ id, ownerId, capacity }) =>
@@ -84,7 +89,7 @@ export function unjoinPlot(ledger: Ledger, plot: Plot): Draft {
         groupId: null,
         reserved: plot.reserved,
         ownerId: ownerId ?? plot.ownerIds[0] ?? null,
-        capacity: capacityFor(ledger.burialsInCell(id), id === plot.id ? 'single' : capacity),
+        capacity: capacityFor(ledger.burialsInCell(id), id === plot.id ? first : capacity),
       }),
     ),
   };
