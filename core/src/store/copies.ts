@@ -55,5 +55,7 @@ export async function wipeCopy(database: Database, copyId: number): Promise<void
       await sql.run(`DELETE FROM ${table} WHERE copy_id = ?`, [copyId]);
     await sql.run('DELETE FROM copies WHERE id = ?', [copyId]);
   });
+  // A store from before `secure_delete` has old text in its free pages. This needs room to work.
+  await database.run('VACUUM').catch(() => undefined);
   await database.emptyLog();
 }
