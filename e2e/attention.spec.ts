@@ -147,7 +147,13 @@ test('History shows who changed what, an overwritten value too, newest first and
   await expect(shown(page, 'New section: North')).toBeVisible();
   await expect(button(page, 'Show older changes')).toHaveCount(0);
 
-  await page.goto(`/changes?ids=${at(1, 1)},${at(1, 2)}`);
+  await page.goto(`/changes?id=${at(1, 1)}`);
   await expect(saves).toHaveCount(2);
   await expect(saves.last()).toContainText('Notes: (blank) → Stone leaning');
+
+  await cemetery.save([
+    { entity: 'burial', id: newId(), set: { fullName: 'Ida Fenwick', cellId: at(1, 1) } },
+  ]);
+  await page.reload();
+  await expect(saves.first()).toContainText('Ida Fenwick');
 });

@@ -4,10 +4,10 @@ import { HistoryScreen } from '@/components/history/HistoryScreen';
 import { Guarded } from '@/components/shell/Guarded';
 
 export default function Changes(): ReactElement {
-  const { ids } = useLocalSearchParams<{ ids?: string }>();
+  const { id } = useLocalSearchParams<{ id?: string }>();
   return (
     <Guarded title="History" ability="history" online>
-      <HistoryScreen recordIds={ids ? String(ids).split(',') : undefined} />
+      <HistoryScreen recordId={id} />
     </Guarded>
   );
 }

@@ -18,13 +18,13 @@ function bylineOf({ userName, at, receivedAt }: PastSave): string {
   return differenceInHours(receivedAt, at) ? `${made} · arrived ${formatMoment(receivedAt)}` : made;
 }
 
-export function HistoryScreen({ recordIds }: { recordIds?: string[] }): ReactElement {
+export function HistoryScreen({ recordId }: { recordId?: string }): ReactElement {
   const ledger = useLedger();
-  const history = useHistory(recordIds);
+  const history = useHistory(recordId);
   const { data, error } = history;
   const saves = useMemo(() => savesOf(data?.pages.flatMap(({ entries }) => entries) ?? []), [data]);
   return (
-    <Screen title={recordIds ? 'History of this record' : 'History'}>
+    <Screen title={recordId ? 'History of this record' : 'History'}>
       {!data && <AwaitingServer query={history} />}
       {data && saves.length === 0 && (
         <EmptyState

@@ -2,18 +2,14 @@ import { cellLabel } from '@cemetery/core/grid/labels';
 import { plotAt } from '@cemetery/core/grid/plots';
 import { GROUND_WORDS, groundAt, plotSummary } from '@cemetery/core/grid/plotWords';
 import type { Ledger } from '@cemetery/core/records/ledger';
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/MenuButton';
 import { Text } from '@/components/ui/Text';
-import { useGuard, useRefusal } from '@/hooks/useAccess';
+import { useOpenHistory } from '@/hooks/useOpenHistory';
 import { usePlotActions, usePlotSharing } from '@/hooks/usePlotActions';
-
-/** The ids travel in an address. */
-const MOST_HISTORY_IDS = 50;
 
 interface Props {
   ledger: Ledger;
@@ -31,12 +27,9 @@ export const PlotHeader = memo(function PlotHeader({
 }: Props): ReactElement {
   const actions = usePlotActions();
   const share = usePlotSharing();
-  const guard = useGuard();
-  const noHistory = useRefusal('history');
+  const openHistory = useOpenHistory();
   const plot = plotAt(ledger, cellId);
   const label = plot?.label ?? cellLabel(ledger, cellId);
-  const recordIds = plot ? [...plot.burials, ...plot.cells].map(({ id }) => id) : [cellId];
-  const ids = recordIds.slice(0, MOST_HISTORY_IDS).join();
 
   return (
     <View className="pl-4 pr-1">
@@ -61,10 +54,7 @@ export const PlotHeader = memo(function PlotHeader({
             },
             { label: 'Select with others', run: () => onSelect([cellId]) },
             plot !== undefined && share !== null && { label: 'Share link', run: () => share(plot) },
-            {
-              label: 'History',
-              run: () => guard(noHistory) && router.push({ pathname: '/changes', params: { ids } }),
-            },
+            { label: 'History', run: () => openHistory(cellId) },
           ]}
         />
         <IconButton icon="close" label="Close" onPress={onClose} />
