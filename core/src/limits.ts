@@ -12,6 +12,7 @@ export const LIMITS = {
   opsPerPush: 100,
   importRows: 10_000,
   importBytes: 20 * MEGABYTE,
+  loadBytes: 200 * MEGABYTE,
   photoBytes: 15 * MEGABYTE,
   /** The long side of a photo as it is kept. */
   photoSide: 2048,

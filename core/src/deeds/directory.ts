@@ -3,9 +3,9 @@ import type { Ledger } from '../records/ledger';
 import type { Owner } from '../records/types';
 import { findPlots } from '../search/places';
 import { sortedIndex } from '../search/sortedIndex';
-import { closedUp, matches, naturalKey, queryOf, searchable } from '../search/words';
+import { closedUp, matches, queryOf, searchable } from '../search/words';
 import { cellsOfPlot } from '../grid/plots';
-import { fold } from '../text/fold';
+import { fold, naturalKey } from '../text/fold';
 import { surnameOf } from '../text/surname';
 
 interface IndexedDeed {

@@ -1,6 +1,6 @@
 import type { Ledger } from '../records/ledger';
 import type { Owner } from '../records/types';
-import { naturalKey } from '../search/words';
+import { naturalKey } from '../text/fold';
 
 const LAST_FIGURES = /\d{1,15}(?=\D*$)/;
 

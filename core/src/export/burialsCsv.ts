@@ -1,9 +1,11 @@
 import { cellLabel, colLabel, labelAt, rowLabel } from '../grid/labels';
+import { REMAINS_WORDS } from '../grid/plotWords';
 import { positionOf } from '../ids';
 import type { Ledger } from '../records/ledger';
 import type { Section } from '../records/types';
 import { walksOf, type Stop } from '../reports/burialOrder';
-import { csvFile, csvRows, dateCell, yesOrNo, type Row } from './csv';
+import { yesOrNo } from '../text/phrases';
+import { csvFile, csvRows, dateCell, type Row } from './csv';
 import { photoFileName } from './fileNames';
 
 /** The columns of burials.csv, in order. */
@@ -34,8 +36,6 @@ export const BURIAL_HEADINGS = {
   id: 'Burial ID',
   plotId: 'Plot ID',
 } as const;
-
-export const REMAINS_WORDS = { casket: 'Casket', cremains: 'Cremains' } as const;
 
 type Place = Record<'section' | 'row' | 'plot' | 'label' | 'plotId', string>;
 

@@ -43,7 +43,3 @@ export function dateCell(date: PartialDate | null): string | null {
   if (!date) return null;
   return date.about ? encodeDate(date).replace('~', 'about ') : encodeDate(date);
 }
-
-export function yesOrNo(value: boolean): string {
-  return value ? 'Yes' : 'No';
-}

@@ -5,7 +5,7 @@ import { editsOf, type Draft, type Edit } from '../ops/draft';
 import { BLANK } from '../records/blank';
 import type { Ledger } from '../records/ledger';
 import { refuse, RefusalError, type Refusal } from '../rules/refusal';
-import { formatCount } from '../text/phrases';
+import { formatCount, megabytes } from '../text/phrases';
 import {
   FORMAT_NAME,
   FORMAT_VERSION,
@@ -16,7 +16,6 @@ import {
   type RecordsFile,
 } from './jsonFormat';
 
-const LARGEST_MEGABYTES = 200;
 const NOT_OURS =
   'This is not a JSON export from Cemetery Plot Records. Choose the file whose name ends in .json.';
 
@@ -30,8 +29,10 @@ function damaged(cause: string): RefusalError {
 
 /** Ask before reading the file into memory. */
 export function checkFileSize(bytes: number): void {
-  if (bytes <= LARGEST_MEGABYTES * 1024 * 1024) return;
-  throw unreadable(`This file is larger than the ${LARGEST_MEGABYTES} MB that can be loaded.`);
+  if (bytes <= LIMITS.loadBytes) return;
+  throw unreadable(
+    `This file is larger than the ${megabytes(LIMITS.loadBytes)} that can be loaded.`,
+  );
 }
 
 /** "burial 12". */

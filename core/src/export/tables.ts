@@ -8,6 +8,7 @@ import type { Ledger } from '../records/ledger';
 import type { Owner, Section } from '../records/types';
 import { compareText, fold } from '../text/fold';
 import { plainPrice } from '../text/money';
+import { choiceInWords } from '../text/phrases';
 import { BURIAL_HEADINGS, burialParts } from './burialsCsv';
 import { dateCell, type Row } from './csv';
 
@@ -22,10 +23,6 @@ function list(items: readonly (string | undefined)[]): string {
   return items.filter(Boolean).join('; ');
 }
 
-function capitalised(word: string): string {
-  return word.charAt(0).toUpperCase() + word.slice(1);
-}
-
 /** A line for each plot, and for each path, tree and unusable square; none for a join's later graves. */
 function plotRow(ledger: Ledger, section: Section, row: number, col: number): Row | null {
   const id = cellIdAt(section.id, row, col);
@@ -37,8 +34,8 @@ function plotRow(ledger: Ledger, section: Section, row: number, col: number): Ro
     section.name,
     rowLabel(section, row),
     colLabel(section, col),
-    capitalised(plot?.status ?? ledger.cell(id).kind),
-    plot ? capitalised(plot.capacity) : null,
+    choiceInWords(plot?.status ?? ledger.cell(id).kind),
+    plot ? choiceInWords(plot.capacity) : null,
     plot && plot.cells.length > 1 ? list(plot.cells.map((c) => cellLabel(ledger, c.id))) : null,
     list(deeds.map((deed) => deed?.name)),
     list(deeds.map((deed) => deed?.deedNumber)),
@@ -97,7 +94,7 @@ function transferRows(ledger: Ledger): Row[] {
     .map((transfer) => [
       dateCell(transfer.date),
       transfer.date?.year ?? null,
-      capitalised(transfer.kind),
+      choiceInWords(transfer.kind),
       list(transfer.cellIds.map((id) => cellLabel(ledger, id))),
       ...holder(transfer.fromOwnerId),
       ...holder(transfer.toOwnerId),
@@ -118,7 +115,7 @@ function sectionRow(ledger: Ledger, section: Section): Row {
     section.cols,
     rowLabel(section, 1),
     colLabel(section, 1),
-    capitalised(section.corner.replace('-', ' ')),
+    choiceInWords(section.corner),
     available,
     owned,
     occupied,

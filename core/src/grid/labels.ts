@@ -4,6 +4,7 @@ import type { Section } from '../records/types';
 import { listInWords } from '../text/phrases';
 
 export type Numbering = Pick<Section, 'name' | 'rowStyle' | 'firstRow' | 'firstPlot'>;
+type RowNumbering = Pick<Section, 'rowStyle' | 'firstRow'>;
 
 /** 1 is A, 26 is Z, 27 is AA. */
 export function lettersOf(number: number): string {
@@ -21,10 +22,14 @@ export function numberOfLetters(letters: string): number {
   );
 }
 
-export function rowLabel({ rowStyle, firstRow }: Numbering, row: number): string {
-  return rowStyle === 'letters'
-    ? lettersOf(Math.max(firstRow, 1) + row - 1)
-    : String(firstRow + row - 1);
+/** What is added to a row's position to give its number. No letter stands for 0. */
+export function rowOffset({ rowStyle, firstRow }: RowNumbering): number {
+  return (rowStyle === 'letters' ? Math.max(firstRow, 1) : firstRow) - 1;
+}
+
+export function rowLabel(numbering: RowNumbering, row: number): string {
+  const number = row + rowOffset(numbering);
+  return numbering.rowStyle === 'letters' ? lettersOf(number) : String(number);
 }
 
 export function colLabel({ firstPlot }: Numbering, col: number): string {

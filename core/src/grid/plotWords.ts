@@ -26,10 +26,15 @@ export const CAPACITY_WORDS: Record<Capacity, string> = {
   family: 'Family',
 };
 
+export const REMAINS_WORDS = { casket: 'Casket', cremains: 'Cremains' } as const;
+
 /** One grave of a joined plot: "3", or "B–3" if the plot spans rows. */
-export function graveWords({ section, cells, row: firstRow }: Plot, cellId: string): string {
+export function graveWords(
+  { section, cells }: Pick<Plot, 'section' | 'cells'>,
+  cellId: string,
+): string {
   const { row, col } = positionOf(cellId);
-  const oneRow = positionOf(cells.at(-1)?.id ?? cellId).row === firstRow;
+  const oneRow = [cells[0], cells.at(-1)].every((end) => !end || positionOf(end.id).row === row);
   return oneRow ? colLabel(section, col) : `${rowLabel(section, row)}–${colLabel(section, col)}`;
 }
 

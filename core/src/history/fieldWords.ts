@@ -5,6 +5,7 @@ import type { Ledger } from '../records/ledger';
 import { deedTitle } from '../records/names';
 import type { Entity, FieldsOf } from '../records/types';
 import { formatPrice } from '../text/money';
+import { choiceInWords, yesOrNo } from '../text/phrases';
 
 export interface FieldWords<Value> {
   label: string;
@@ -20,14 +21,11 @@ function text(label: string): FieldWords<string | number> {
 }
 
 function choice(label: string): FieldWords<string | null> {
-  return {
-    label,
-    say: (value) => (value ?? '').replace('-', ' ').replace(/^./, (first) => first.toUpperCase()),
-  };
+  return { label, say: (value) => choiceInWords(value ?? '') };
 }
 
-function yesOrNo(label: string): FieldWords<boolean | string | null> {
-  return { label, say: (value) => (value ? 'Yes' : 'No') };
+function flag(label: string): FieldWords<boolean | string | null> {
+  return { label, say: (value) => yesOrNo(Boolean(value)) };
 }
 
 function date(label: string): FieldWords<PartialDate | null> {
@@ -42,14 +40,14 @@ function plots(label: string): FieldWords<string[]> {
   return { label, say: (ids, ledger) => listCells(ledger, ids) };
 }
 
-const deletedAt = yesOrNo('Deleted');
+const deletedAt = flag('Deleted');
 
 export const FIELD_WORDS: { [E in Entity]: WordsOf<E> } = {
   cemetery: {
     name: text('Name'),
     town: text('Town'),
     tier: choice('Plan'),
-    lifetimeSolo: yesOrNo('Lifetime Solo'),
+    lifetimeSolo: flag('Lifetime Solo'),
     currency: text('Currency'),
     deedWording: text('Wording of deeds'),
   },
@@ -66,9 +64,9 @@ export const FIELD_WORDS: { [E in Entity]: WordsOf<E> } = {
   },
   cell: {
     kind: choice('Ground'),
-    groupId: yesOrNo('Joined'),
+    groupId: flag('Joined'),
     capacity: choice('Capacity'),
-    reserved: yesOrNo('Reserved'),
+    reserved: flag('Reserved'),
     ownerId: deed('Owner'),
     reference: text('Old ledger reference'),
     notes: text('Notes'),
@@ -95,13 +93,13 @@ export const FIELD_WORDS: { [E in Entity]: WordsOf<E> } = {
     death: date('Died'),
     burialDate: date('Buried'),
     remains: choice('Remains'),
-    veteran: yesOrNo('Veteran'),
+    veteran: flag('Veteran'),
     funeralHome: text('Funeral home'),
     officiant: text('Officiant'),
     inscription: text('Inscription'),
     notes: text('Notes'),
     photoId: { label: 'Photo', say: (id) => (id ? `Picture ${id.slice(-4)}` : '') },
-    photoPublic: yesOrNo('Photo shown publicly'),
+    photoPublic: flag('Photo shown publicly'),
     deletedAt,
   },
   transfer: {
@@ -114,12 +112,12 @@ export const FIELD_WORDS: { [E in Entity]: WordsOf<E> } = {
     recordedAt: null,
     deletedAt,
   },
-  photo: { width: null, height: null, storageKey: yesOrNo('On the server'), deletedAt },
+  photo: { width: null, height: null, storageKey: flag('On the server'), deletedAt },
   notice: {
     kind: null,
     message: text('Message'),
     cellId: null,
     burialId: null,
-    deletedAt: yesOrNo('Ticked off'),
+    deletedAt: flag('Ticked off'),
   },
 };

@@ -2,9 +2,9 @@
 import { encodeDate, type LifeDates } from '../dates/partialDate';
 import type { Ledger } from '../records/ledger';
 import type { Burial } from '../records/types';
+import { oneLine } from '../text/phrases';
 import { DatesSeen } from './datesSeen';
 import { inSpokenOrder, isStandIn } from './readName';
-import { oneLine } from './rowReader';
 
 export type Candidate = Pick<Burial, 'fullName' | 'cellId' | 'locationNote' | keyof LifeDates>;
 

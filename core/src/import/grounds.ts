@@ -1,5 +1,5 @@
 /** Finds places on the map, and keeps track of the sections to be made or enlarged for them. */
-import { labelAt } from '../grid/labels';
+import { labelAt, rowOffset } from '../grid/labels';
 import { cellIdAt, newSectionId, positionOf } from '../ids';
 import { LIMITS } from '../limits';
 import type { Edit } from '../ops/draft';
@@ -8,9 +8,9 @@ import { cellIdField } from '../records/fields';
 import type { Ledger } from '../records/ledger';
 import type { Section } from '../records/types';
 import { sectionNameKey } from '../rules/ground';
+import { oneLine } from '../text/phrases';
 import { readPlace, type Place } from './placeText';
 import type { ImportRow } from './readRows';
-import { oneLine } from './rowReader';
 
 export interface Growth {
   section: Section;
@@ -58,8 +58,7 @@ export class Grounds {
   locate(place: Place | null): string[] {
     const section = place && this.sectionNamed(place.section);
     if (!section || section.rowStyle !== place.rowStyle) return [];
-    const firstRow = Math.max(section.firstRow, section.rowStyle === 'letters' ? 1 : 0);
-    const row = place.row - firstRow + 1;
+    const row = place.row - rowOffset(section);
     const cellIds = place.plots.map((plot) => {
       const col = plot - section.firstPlot + 1;
       const id = fitsGrid(row) && fitsGrid(col) ? cellIdAt(section.id, row, col) : null;

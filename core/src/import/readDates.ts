@@ -11,8 +11,9 @@ import {
   type LifeDates,
   type PartialDate,
 } from '../dates/partialDate';
+import { oneLine } from '../text/phrases';
 import type { ColumnRole } from './roles';
-import { oneLine, type RowReader } from './rowReader';
+import { type RowReader } from './rowReader';
 import type { Sheet } from './sheet';
 
 type Field = keyof LifeDates;

@@ -1,6 +1,7 @@
 import { fold } from '../text/fold';
+import { oneLine } from '../text/phrases';
 import { surnameOf } from '../text/surname';
-import { oneLine, type RowReader } from './rowReader';
+import { type RowReader } from './rowReader';
 
 export interface Name {
   fullName: string;

@@ -3,13 +3,13 @@ import type { NumericOrder } from '../dates/parseDate';
 import { BURIAL_HEADINGS } from '../export/burialsCsv';
 import { LIMITS } from '../limits';
 import type { Burial, FieldsOf } from '../records/types';
-import { formatCount } from '../text/phrases';
+import { formatCount, oneLine } from '../text/phrases';
 import { isOwnExport } from './columns';
 import { readPlace, splitLocation, type Place, type PlaceText } from './placeText';
 import { readDates } from './readDates';
 import { readName } from './readName';
 import type { ColumnRole } from './roles';
-import { columnsByRole, oneLine, RowReader } from './rowReader';
+import { columnsByRole, RowReader } from './rowReader';
 import type { Sheet, SheetRow } from './sheet';
 
 export interface ImportSettings {

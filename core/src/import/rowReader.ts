@@ -1,3 +1,4 @@
+import { oneLine } from '../text/phrases';
 import { columnName } from './columns';
 import type { ColumnRole } from './roles';
 import type { Sheet, SheetRow } from './sheet';
@@ -16,10 +17,6 @@ export function columnsByRole(sheet: Sheet, roles: readonly ColumnRole[]): Colum
     columns.set(role, [...(columns.get(role) ?? []), { column, heading }]);
   });
   return columns;
-}
-
-export function oneLine(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
 }
 
 /** One row's cells by role. It gathers whatever wasn't read in full, so that no wording is lost. */

@@ -5,7 +5,7 @@ import { unguardFormula } from '../export/csv';
 import { LIMITS } from '../limits';
 import { refuse, RefusalError } from '../rules/refusal';
 import { decodeText } from '../text/decode';
-import { formatCount } from '../text/phrases';
+import { formatCount, megabytes } from '../text/phrases';
 import { meaningOf } from './headings';
 
 export interface SheetRow {
@@ -43,8 +43,8 @@ function fail(message: string): never {
 /** Call it before reading a file, so that a huge one is never loaded. */
 export function checkFileSize(bytes: number): void {
   if (bytes <= LIMITS.importBytes) return;
-  const megabytes = LIMITS.importBytes / 2 ** 20;
-  fail(`This file is over ${megabytes} MB. Split it into smaller files and import each in turn.`);
+  const limit = megabytes(LIMITS.importBytes);
+  fail(`This file is over ${limit}. Split it into smaller files and import each in turn.`);
 }
 
 function textOf(bytes: Uint8Array): string {

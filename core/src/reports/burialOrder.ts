@@ -3,7 +3,7 @@ import { plotIdOf } from '../grid/plots';
 import { squareOf } from '../ids';
 import type { Ledger } from '../records/ledger';
 import type { Burial, Section } from '../records/types';
-import { compareText, fold } from '../text/fold';
+import { compareText, fold, naturalKey } from '../text/fold';
 
 /** The date that a burial is filed under. */
 export function filingDate(burial: Burial): PartialDate | null {
@@ -76,16 +76,11 @@ function alongTheRows(ledger: Ledger, sectionId: string): Stop[] {
     .burialsInSection(sectionId)
     .map((burial): Stop & Ranked => {
       const { cellId, locationNote } = burial;
-      if (!cellId) return { burial, plotId: null, rank: 0, text: noteKey(locationNote) };
+      if (!cellId) return { burial, plotId: null, rank: 0, text: naturalKey(locationNote) };
       const plotId = joined.has(cellId) ? plotIdOf(ledger, cellId) : cellId;
       return { burial, plotId, rank: squareOf(plotId) * 2 ** 16 + squareOf(cellId), text: '' };
     })
     .sort(byRankThenText);
-}
-
-/** Padding the numbers puts "Lot 9" before "Lot 10". */
-function noteKey(note: string): string {
-  return fold(note).replace(/\d+/g, (digits) => digits.padStart(9, '0'));
 }
 
 /** Every burial: the sections in the keeper's order, then any that are gone, then the unplaced. */

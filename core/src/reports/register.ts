@@ -1,7 +1,7 @@
 import type { Ledger } from '../records/ledger';
 import type { Burial } from '../records/types';
 import { sectionIdOf } from '../ids';
-import { countOf, formatCount } from '../text/phrases';
+import { countOf, dotted, formatCount } from '../text/phrases';
 import { filingDate, inDateOrder, inSurnameOrder, inWalkingOrder } from './burialOrder';
 import {
   centredLines,
@@ -71,7 +71,7 @@ function totalsOf(burials: readonly Burial[]): string {
     ),
     `${formatCount(count(({ cellId }) => !cellId))} unplaced`,
   ].filter((part) => !part.startsWith('0'));
-  return [countOf(burials.length, 'burial'), ...parts].join(' · ');
+  return dotted(countOf(burials.length, 'burial'), ...parts);
 }
 
 export function burialRegister(

@@ -1,12 +1,12 @@
 import { formatDate } from '../dates/partialDate';
-import { REMAINS_WORDS } from '../export/burialsCsv';
-import { cellLabel, colLabel, rowLabel } from '../grid/labels';
-import { plotIdOf } from '../grid/plots';
-import { positionOf } from '../ids';
+import { cellLabel } from '../grid/labels';
+import { cellsOfPlot, plotIdOf } from '../grid/plots';
+import { graveWords, REMAINS_WORDS } from '../grid/plotWords';
+import { sectionIdOf } from '../ids';
 import type { Ledger } from '../records/ledger';
 import type { Burial } from '../records/types';
 import { markup, type Markup } from '../text/html';
-import { dotted } from '../text/phrases';
+import { dotted, oneLine } from '../text/phrases';
 import {
   fitsOnePage,
   indentedPassage,
@@ -21,7 +21,6 @@ import {
   under,
   type Block,
 } from './layout/blocks';
-import { oneLine } from './layout/measure';
 import { COLUMN_GAP, DATE_WIDTH, NUMBER_WIDTH, TYPES, type Frame } from './layout/style';
 
 const HEADINGS = ['No.', 'Name', 'Born', 'Died', 'Buried', 'Plot', 'Remains'];
@@ -52,12 +51,9 @@ function placeInWords(ledger: Ledger, { cellId }: Burial): string {
   if (!cellId) return 'Unplaced';
   const plotId = plotIdOf(ledger, cellId);
   const label = oneLine(cellLabel(ledger, plotId));
-  if (plotId === cellId) return label;
-  const { sectionId, row, col } = positionOf(cellId);
-  const section = ledger.stored('section', sectionId);
+  const section = plotId !== cellId && ledger.stored('section', sectionIdOf(cellId));
   if (!section) return label;
-  const otherRow = row === positionOf(plotId).row ? '' : `${rowLabel(section, row)}–`;
-  return `${label}, grave ${otherRow}${colLabel(section, col)}`;
+  return `${label}, grave ${graveWords({ section, cells: cellsOfPlot(ledger, cellId) }, cellId)}`;
 }
 
 /** The surname in bold, which is what a reader runs a finger down the page for. */
@@ -68,7 +64,7 @@ function withSurnameMarked(name: string, surname: string): Markup {
 }
 
 function labelled(facts: readonly [label: string, text: string][]): string {
-  return facts.flatMap(([label, text]) => (text ? `${label}: ${text}` : [])).join(' · ');
+  return dotted(...facts.map(([label, text]) => text && `${label}: ${text}`));
 }
 
 function detailsOf(burial: Burial): string {

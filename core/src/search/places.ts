@@ -1,5 +1,5 @@
 /** Finds plots by their label or their number in the old ledger. */
-import { colLabel, numberOfLetters, rowLabel } from '../grid/labels';
+import { colLabel, numberOfLetters, rowLabel, rowOffset } from '../grid/labels';
 import { isPlotCell, plotIdOf } from '../grid/plots';
 import { cellIdAt } from '../ids';
 import type { Ledger } from '../records/ledger';
@@ -27,10 +27,8 @@ function keyReferences(ledger: Ledger): { id: string; key: string }[] {
 
 /** Row and column from 1, if the labels are the section's own. With no plot number, the whole row. */
 function cellsAt(section: Section, [rowText = '', colText, ...rest]: string[]): string[] {
-  const firstRow =
-    section.rowStyle === 'letters' ? Math.max(section.firstRow, 1) : section.firstRow;
-  const row =
-    (section.rowStyle === 'letters' ? numberOfLetters(rowText) : Number(rowText)) - firstRow + 1;
+  const number = section.rowStyle === 'letters' ? numberOfLetters(rowText) : Number(rowText);
+  const row = number - rowOffset(section);
   const isRow = row >= 1 && row <= section.rows && rowLabel(section, row).toLowerCase() === rowText;
   if (!isRow || rest.length > 0) return [];
   return Array.from({ length: section.cols }, (_, index) => index + 1)

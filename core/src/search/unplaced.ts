@@ -1,8 +1,8 @@
 import type { Ledger } from '../records/ledger';
 import type { Burial } from '../records/types';
 import { inSurnameOrder } from '../reports/burialOrder';
-import { compareText } from '../text/fold';
-import { matches, naturalKey, queryOf, searchable } from './words';
+import { compareText, naturalKey } from '../text/fold';
+import { matches, queryOf, searchable } from './words';
 
 export interface UnplacedGroup {
   /** Empty for those that have none. */

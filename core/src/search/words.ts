@@ -14,11 +14,6 @@ export function closedUp(folded: string): string {
   return folded.includes(' ') ? ` ${folded.replaceAll(' ', '')}` : '';
 }
 
-/** Sorts "Lot 9" before "Lot 10", and is the same for "A-007" and "a 7". */
-export function naturalKey(text: string): string {
-  return fold(text).replace(/ ?(\d+) ?/g, (_, digits: string) => `${digits.padStart(16, '0')} `);
-}
-
 interface Query {
   /** Each word after a space, as `searchable` text has them. */
   starts: string[];

@@ -31,3 +31,8 @@ export function fold(text: string): string {
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
+
+/** Sorts "Lot 9" before "Lot 10", and is the same for "A-007" and "a 7". */
+export function naturalKey(text: string): string {
+  return fold(text).replace(/ ?(\d+) ?/g, (_, digits: string) => `${digits.padStart(16, '0')} `);
+}

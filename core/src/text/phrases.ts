@@ -21,3 +21,21 @@ export function listInWords(items: readonly string[], most = 6): string {
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function yesOrNo(value: boolean): string {
+  return value ? 'Yes' : 'No';
+}
+
+/** A stored choice as a reader sees it: "top-left" is "Top left". */
+export function choiceInWords(choice: string): string {
+  return choice.charAt(0).toUpperCase() + choice.slice(1).replace('-', ' ');
+}
+
+/** Text on one line, with single spaces. */
+export function oneLine(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+export function megabytes(bytes: number): string {
+  return `${bytes / 1024 / 1024} MB`;
+}

@@ -2,7 +2,7 @@ import { BURIAL_DATES } from '@cemetery/core/actions/burialsForm';
 import { formatDate } from '@cemetery/core/dates/partialDate';
 import { cellLabel } from '@cemetery/core/grid/labels';
 import { plotAt } from '@cemetery/core/grid/plots';
-import { graveWords } from '@cemetery/core/grid/plotWords';
+import { graveWords, REMAINS_WORDS } from '@cemetery/core/grid/plotWords';
 import type { Ledger } from '@cemetery/core/records/ledger';
 import type { Burial } from '@cemetery/core/records/types';
 import { dotted } from '@cemetery/core/text/phrases';
@@ -22,7 +22,7 @@ import { useBurialActions } from '@/hooks/useBurialActions';
 import { useLedger } from '@/hooks/useLedger';
 import { useOpenHistory } from '@/hooks/useOpenHistory';
 import { showOnMap } from '@/lib/navigation';
-import { DATE_LABELS, REMAINS_LABELS } from './labels';
+import { DATE_LABELS } from './labels';
 
 function PlotRow({ ledger, cellId }: { ledger: Ledger; cellId: string }): ReactElement {
   const plot = plotAt(ledger, cellId);
@@ -87,7 +87,7 @@ export function BurialDetail({ burial }: { burial: Burial }): ReactElement {
         {(remains || burial.veteran || !cellId) && (
           <View className="flex-row flex-wrap gap-2">
             {!cellId && <Badge text="Unplaced" look="reserved" />}
-            {remains && <Badge text={REMAINS_LABELS[remains]} />}
+            {remains && <Badge text={REMAINS_WORDS[remains]} />}
             {burial.veteran && <Badge text="Veteran" look="olive" />}
           </View>
         )}

@@ -1,5 +1,6 @@
 import { BURIAL_DATES, type BurialEntry } from '@cemetery/core/actions/burialsForm';
 import type { Plot } from '@cemetery/core/grid/plots';
+import { REMAINS_WORDS } from '@cemetery/core/grid/plotWords';
 import type { Ledger } from '@cemetery/core/records/ledger';
 import type { ReactElement } from 'react';
 import { DateField } from '@/components/date/DateField';
@@ -13,11 +14,11 @@ import type { Form } from '@/hooks/useForm';
 import { FurtherFields } from './FurtherFields';
 import { GraveField } from './GraveField';
 import { NameField } from './NameField';
-import { DATE_LABELS, REMAINS_LABELS } from './labels';
+import { DATE_LABELS } from './labels';
 
 const REMAINS = (['casket', 'cremains'] as const).map((value) => ({
   value,
-  label: REMAINS_LABELS[value],
+  label: REMAINS_WORDS[value],
 }));
 
 interface Props {

@@ -1,5 +1,5 @@
 import type { Copy } from '@cemetery/core/store/copies';
-import { countOf } from '@cemetery/core/text/phrases';
+import { choiceInWords, countOf, dotted } from '@cemetery/core/text/phrases';
 import { Redirect, router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { Page } from '@/components/shell/Page';
@@ -51,9 +51,7 @@ export function CemeteryList({ wanted, next }: Props): ReactElement {
           key={copy.id}
           icon="grid-outline"
           title={copy.name}
-          text={[copy.town, copy.role === 'keeper' ? 'Keeper' : 'Volunteer']
-            .filter(Boolean)
-            .join(' · ')}
+          text={dotted(copy.town, choiceInWords(copy.role))}
           badge={copy.waiting > 0 && <Badge text={`${countOf(copy.waiting, 'change')} waiting`} />}
           onPress={() => open(copy)}
         />

@@ -3,10 +3,9 @@ import { columnName, guessColumns, sampleOf } from '@cemetery/core/import/column
 import { findNumericOrder } from '@cemetery/core/import/readDates';
 import type { ImportSettings } from '@cemetery/core/import/readRows';
 import { ROLE_LABELS, withRole, type ColumnRole } from '@cemetery/core/import/roles';
-import { oneLine } from '@cemetery/core/import/rowReader';
 import { columnsFault, defaultSection } from '@cemetery/core/import/settings';
 import { LIMITS } from '@cemetery/core/limits';
-import { countOf } from '@cemetery/core/text/phrases';
+import { countOf, oneLine } from '@cemetery/core/text/phrases';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';

@@ -1,6 +1,6 @@
+import { deedIndex } from '@cemetery/core/deeds/directory';
 import { deedTitle } from '@cemetery/core/records/names';
 import { deedCertificate, gravesOfDeed } from '@cemetery/core/reports/deed';
-import { compareText } from '@cemetery/core/text/fold';
 import { useMemo, useState, type ReactElement } from 'react';
 import { LabelledValue } from '@/components/ui/LabelledValue';
 import { Picker } from '@/components/ui/Picker';
@@ -13,11 +13,7 @@ export function DeedScreen({ ownerId }: { ownerId?: string }): ReactElement {
   const [chosenId, setChosenId] = useState(ownerId ?? null);
   const deed = chosenId ? ledger.live('owner', chosenId) : undefined;
   const options = useMemo(
-    () =>
-      ledger
-        .allLive('owner')
-        .map((owner) => ({ value: owner.id, label: deedTitle(owner) }))
-        .sort((a, b) => compareText(a.label, b.label)),
+    () => deedIndex(ledger).map(({ record }) => ({ value: record.id, label: deedTitle(record) })),
     [ledger],
   );
   const needed = options.length > 0 ? 'Choose the holder' : 'There are no deeds yet';

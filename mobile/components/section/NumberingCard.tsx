@@ -1,4 +1,6 @@
+import { rowLabel } from '@cemetery/core/grid/labels';
 import { CORNERS } from '@cemetery/core/records/schemas';
+import { choiceInWords } from '@cemetery/core/text/phrases';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -7,17 +9,14 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { Form } from '@/hooks/useForm';
-import { firstRowOf, firstRowText, type SectionValues } from './sectionValues';
+import { firstRowOf, type SectionValues } from './sectionValues';
 
 const ROW_STYLES = [
   { value: 'numbers', label: 'Numbers' },
   { value: 'letters', label: 'Letters' },
 ] as const;
 
-const CORNER_OPTIONS = CORNERS.map((value) => ({
-  value,
-  label: value.charAt(0).toUpperCase() + value.slice(1).replace('-', ' '),
-}));
+const CORNER_OPTIONS = CORNERS.map((value) => ({ value, label: choiceInWords(value) }));
 
 export function NumberingCard({ form }: { form: Form<SectionValues> }): ReactElement {
   const { values } = form;
@@ -31,7 +30,7 @@ export function NumberingCard({ form }: { form: Form<SectionValues> }): ReactEle
         value={values.rowStyle}
         onChange={(rowStyle) => {
           if (rowStyle === values.rowStyle) return;
-          const firstRow = firstRowText(rowStyle, firstRowOf(values) || 1);
+          const firstRow = rowLabel({ rowStyle, firstRow: firstRowOf(values) || 1 }, 1);
           void form.setValues({ ...values, rowStyle, firstRow });
         }}
       />

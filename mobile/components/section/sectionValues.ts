@@ -1,5 +1,5 @@
 import type { SectionFields } from '@cemetery/core/actions/sections';
-import { lettersOf, numberOfLetters } from '@cemetery/core/grid/labels';
+import { numberOfLetters, rowLabel } from '@cemetery/core/grid/labels';
 import type { Ledger } from '@cemetery/core/records/ledger';
 import { FIELD_SCHEMAS } from '@cemetery/core/records/schemas';
 import { sectionNameRefusal } from '@cemetery/core/rules/ground';
@@ -23,18 +23,14 @@ export const NEW_SECTION: SectionValues = {
   place: 0,
 };
 
-export function firstRowText(rowStyle: SectionFields['rowStyle'], firstRow: number): string {
-  return rowStyle === 'letters' ? lettersOf(Math.max(firstRow, 1)) : String(firstRow);
-}
-
 export function valuesOf(section: SectionFields, place: number): SectionValues {
-  const { name, rows, cols, rowStyle, firstRow, firstPlot, corner } = section;
+  const { name, rows, cols, rowStyle, firstPlot, corner } = section;
   return {
     name,
     rows: String(rows),
     cols: String(cols),
     rowStyle,
-    firstRow: firstRowText(rowStyle, firstRow),
+    firstRow: rowLabel(section, 1),
     firstPlot: String(firstPlot),
     corner,
     place,

@@ -1,5 +1,6 @@
 import { LIMITS } from '@cemetery/core/limits';
 import { describeIssue } from '@cemetery/core/ops/op';
+import { megabytes } from '@cemetery/core/text/phrases';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 
@@ -12,10 +13,6 @@ export class Problem extends Error {
   ) {
     super(message);
   }
-}
-
-export function megabytes(bytes: number): string {
-  return `${bytes / 1024 / 1024} MB`;
 }
 
 function toProblem(error: FastifyError): Problem {

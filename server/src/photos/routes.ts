@@ -1,10 +1,11 @@
 import { inCemetery } from '@cemetery/core/api/endpoint';
 import { storageKeyField, uploadPhoto } from '@cemetery/core/api/photos';
 import { LIMITS } from '@cemetery/core/limits';
+import { megabytes } from '@cemetery/core/text/phrases';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { megabytes, Problem } from '../http/problem';
+import { Problem } from '../http/problem';
 import { signedInOptions, type Routes } from '../http/routes';
 import { writeRecords } from '../records/recordTables';
 import type { Services } from '../services';

@@ -1,5 +1,6 @@
 import { markup, type Content, type Markup } from '../../text/html';
-import { heightOf, oneLine, wrap } from './measure';
+import { oneLine } from '../../text/phrases';
+import { heightOf, wrap } from './measure';
 import { ROW_SPACING, SIGNATURE_HEIGHT, TYPES, type Frame, type TypeName } from './style';
 
 /** A piece of a document that is never split between pages. */

@@ -2,6 +2,7 @@
  * How much room text needs, worked out without a browser. Every figure is an upper bound: too high
  * a guess leaves a little white at the foot of a page, while too low a one would overfill it.
  */
+import { oneLine } from '../../text/phrases';
 import { LETTER_WIDTHS } from './letterWidths';
 
 export type Face = keyof typeof LETTER_WIDTHS;
@@ -53,11 +54,6 @@ function widthOf(text: string, { face, size }: Type): number {
     ems += width;
   }
   return ems * size * ROUNDING;
-}
-
-/** Text on one line, with single spaces. */
-export function oneLine(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
 /** A letter with its marks. Past a sane number of them, marks count as letters. */
