@@ -7,6 +7,15 @@ const OLIVE = '#656E55';
 /** Plain http is allowed only in a build that is pointed at such a server, on a home network say. */
 const allowHttp = (process.env.EXPO_PUBLIC_API_URL ?? '').startsWith('http://');
 
+/** Libraries ask for these, for features that we never call. Before Android 10 the camera needs to write to storage. */
+const UNUSED_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+];
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Cemetery Plot Records',
@@ -30,7 +39,7 @@ module.exports = {
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: OLIVE },
     // Android's backup would copy the records to a third party, and restore a queue that is stale.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
