@@ -176,3 +176,19 @@ test('a deed with long wording is set closer to stay on one page, and loses no w
   expect(await printWith(85)).toEqual([expect.stringMatching(/Ann Dale.*Amen.*For the cemetery/i)]);
   expect((await printWith(300)).join(' ').match(/vestry/g)).toHaveLength(300);
 });
+
+test('a plan warns of unplaced burials, and a label that wraps keeps its row and plot', async ({
+  page,
+}) => {
+  const { ledger, at } = cemeteryWithSection();
+  apply(ledger, [
+    { entity: 'section', id: ledger.sections[0].id, set: { name: 'Church Annex 2005' } },
+    { entity: 'burial', id: newId(), set: { fullName: 'Tom Dale', cellId: at(4, 10) } },
+    { entity: 'burial', id: newId(), set: { fullName: 'Eve Dale' } },
+  ]);
+  const [text] = await print(page, burialRegister(ledger, EVERYTHING, { paper: 'letter', now }));
+  expect(text).toMatch(
+    /49 available.*1 burial is unplaced, and may lie in plots shown as available/,
+  );
+  expect(text).toContain('Church Annex 2005–4–10');
+});

@@ -1,25 +1,20 @@
 import { labelAt } from '../grid/labels';
 import { PLOT_STATUSES } from '../grid/plots';
+import { GROUND_WORDS } from '../grid/plotWords';
 import { surveySection, type Survey } from '../grid/survey';
 import type { Ledger } from '../records/ledger';
-import { countOf, formatCount } from '../text/phrases';
+import { formatCount } from '../text/phrases';
 import { centredLines, lines, space, stacked, textRow, under, type Block } from './layout/blocks';
 import { makeDocument, titleBlocks, type PrintedDocument, type Printing } from './layout/document';
 import { shortened } from './layout/measure';
 import { COLUMN_GAP, frameOf, TYPES, type Frame } from './layout/style';
 import { runLabels } from './runs';
+import { unplacedWarning } from './unplacedWarning';
 
 const TITLE = 'Plot availability';
-const COUNT_HEADINGS = ['Available', 'Owned', 'Occupied', 'Reserved', 'All plots'];
+const COUNT_HEADINGS = [...PLOT_STATUSES.map((status) => GROUND_WORDS[status]), 'All plots'];
 const COUNT_WIDTH = 76;
 const RUNS_ACROSS = 3;
-
-/** Unplaced burials may lie in plots that look free, so whoever sells a plot must be told. */
-export function unplacedWarning(ledger: Ledger): string | null {
-  const count = ledger.unplacedBurials().length;
-  if (count === 0) return null;
-  return `${countOf(count, 'burial is', 'burials are')} unplaced, and may lie in plots shown as available.`;
-}
 
 function countsTable(surveys: readonly Survey[], frame: Frame): Block[] {
   const nameWidth = frame.width - COUNT_HEADINGS.length * (COUNT_WIDTH + COLUMN_GAP);

@@ -6,19 +6,20 @@ import { squareIndex, surveySection, type Ground, type Survey } from '../grid/su
 import type { Ledger } from '../records/ledger';
 import type { Section } from '../records/types';
 import { markup, type Markup } from '../text/html';
-import { countOf, formatCount } from '../text/phrases';
+import { choiceInWords, countOf, formatCount } from '../text/phrases';
 import { lines, space, together, type Block } from './layout/blocks';
 import type { Frame } from './layout/style';
+import { unplacedWarning } from './unplacedWarning';
 
 /** Each symbol is a path from the top left of a square 10 units wide. */
-const SYMBOLS: Record<Ground, { word: string; path: string; solid?: true }> = {
-  available: { word: 'Available', path: '' },
-  owned: { word: 'Owned', path: 'm2.5 5a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0-5 0' },
-  occupied: { word: 'Occupied', path: 'm3 7.8v-3.6a2 2 0 0 1 4 0v3.6z', solid: true },
-  reserved: { word: 'Reserved', path: 'm5 2.2l2.8 5.3h-5.6z' },
-  path: { word: 'Path', path: 'm0 5l5-5m-5 10l10-10m-5 10l5-5' },
-  tree: { word: 'Tree', path: 'm5 9v-8m-2.5 3l2.5-3l2.5 3m-5.5 3l3-3.5l3 3.5' },
-  unusable: { word: 'Unusable', path: 'm2.5 2.5l5 5m0-5l-5 5' },
+const SYMBOLS: Record<Ground, { path: string; solid?: true }> = {
+  available: { path: '' },
+  owned: { path: 'm2.5 5a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0-5 0' },
+  occupied: { path: 'm3 7.8v-3.6a2 2 0 0 1 4 0v3.6z', solid: true },
+  reserved: { path: 'm5 2.2l2.8 5.3h-5.6z' },
+  path: { path: 'm0 5l5-5m-5 10l10-10m-5 10l5-5' },
+  tree: { path: 'm5 9v-8m-2.5 3l2.5-3l2.5 3m-5.5 3l3-3.5l3 3.5' },
+  unusable: { path: 'm2.5 2.5l5 5m0-5l-5 5' },
 };
 const GROUNDS = Object.keys(SYMBOLS) as Ground[];
 
@@ -26,8 +27,8 @@ const UNITS = 10;
 const SQUARE_PIXELS = { least: 15, most: 30 };
 const LABELS = { left: 36, top: 16, digitWidth: 6 };
 const KEY_HEIGHT = 30;
-/** What a page keeps for the plan's title, counts and key. */
-const CAPTION_ROOM = 150;
+/** What a page keeps for the plan's title, counts, key and warning. */
+const CAPTION_ROOM = 166;
 
 /** The squares from `x`, `y`, counted from the drawing's top left. */
 interface Tile {
@@ -120,8 +121,8 @@ function keyBlock({ width }: Frame): Block {
   const step = Math.floor((width - LABELS.left) / GROUNDS.length);
   const items = GROUNDS.map((ground, index) => {
     const outline = index < PLOT_STATUSES.length ? 'M0 0h10M0 10h10M0 0v10M10 0v10' : '';
-    const { path, word } = SYMBOLS[ground];
-    return markup`<g transform="translate(${LABELS.left + index * step} 10)">${drawing(outline, { [ground]: `M0 0${path}` }, 1.5)}<text x="20" y="12">${word}</text></g>`;
+    const { path } = SYMBOLS[ground];
+    return markup`<g transform="translate(${LABELS.left + index * step} 10)">${drawing(outline, { [ground]: `M0 0${path}` }, 1.5)}<text x="20" y="12">${choiceInWords(ground)}</text></g>`;
   });
   return {
     height: KEY_HEIGHT,
@@ -134,12 +135,14 @@ export function sectionPlan(ledger: Ledger, section: Section, frame: Frame): Blo
   const plots = PLOT_STATUSES.reduce((sum, status) => sum + survey.counts[status], 0);
   const counts = PLOT_STATUSES.map((status) => `${formatCount(survey.counts[status])} ${status}`);
   const tiles = tilesOf(section, frame);
+  const warning = lines(unplacedWarning(ledger) ?? '', 'small', frame.width);
   return tiles.flatMap((tile, index) => {
     const part = tiles.length > 1 ? `, part ${index + 1} of ${tiles.length}` : '';
     return together(
       [
         ...lines(`Plan of ${section.name}${part}`, 'heading', frame.width),
         ...lines(`${countOf(plots, 'plot')}: ${counts.join(', ')}`, 'body', frame.width),
+        ...warning,
         space(4),
         tileBlock(survey, tile, frame),
         keyBlock(frame),

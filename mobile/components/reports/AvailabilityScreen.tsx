@@ -1,5 +1,6 @@
 import { surveySection } from '@cemetery/core/grid/survey';
-import { availabilityReport, unplacedWarning } from '@cemetery/core/reports/availability';
+import { availabilityReport } from '@cemetery/core/reports/availability';
+import { unplacedWarning } from '@cemetery/core/reports/unplacedWarning';
 import { countOf } from '@cemetery/core/text/phrases';
 import { useMemo, type ReactElement } from 'react';
 import { Callout } from '@/components/ui/Callout';

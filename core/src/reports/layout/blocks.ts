@@ -60,12 +60,20 @@ export function under(heading: Block, blocks: readonly Block[]): Block[] {
   return blocks.map((block) => ({ ...block, heading }));
 }
 
+const ROW_AND_PLOT = /(–\w{1,6}–\d{1,6})/;
+
+/** A browser breaks lines at dashes, and half of "North–4–10" could be misread. */
+function withLabelsUnbroken(text: string): Content {
+  return text
+    .split(ROW_AND_PLOT)
+    .map((piece, index) => (index % 2 ? markup`<span class="unbroken">${piece}</span>` : piece));
+}
+
 /** Text that the browser wraps. `shown` is the same text with emphasis. */
 export function passage(text: string, type: TypeName, width: number, shown?: Content): Block {
-  return {
-    height: heightOf(text, TYPES[type], width),
-    content: markup`<p class="${type} w${width}">${shown ?? text}</p>`,
-  };
+  const height = heightOf(text, TYPES[type], width);
+  const inner = shown ?? (height > TYPES[type].lineHeight ? withLabelsUnbroken(text) : text);
+  return { height, content: markup`<p class="${type} w${width}">${inner}</p>` };
 }
 
 /** A passage that starts after a table's column of numbers. */

@@ -104,6 +104,7 @@ main{min-height:${frame.height}px}
 header,footer{display:flex;justify-content:space-between;height:${RUNNING_LINE_HEIGHT}px}
 footer{align-items:flex-end}
 .centred{text-align:center}
+.unbroken{white-space:nowrap}
 .tabbed{white-space:pre;tab-size:${DATE_WIDTH + COLUMN_GAP}px}
 .indented{margin-left:${NUMBER_WIDTH + COLUMN_GAP}px}
 .row{padding:3px 0;border-bottom:1px solid #bbb}
