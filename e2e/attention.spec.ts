@@ -1,7 +1,7 @@
 import { listRejections } from '@cemetery/core/api/rejections';
 import { call } from '@cemetery/core/api/endpoint';
 import { newId } from '@cemetery/core/ids';
-import { allSent, answer, button, enter, shown } from './support/app';
+import { allSent, answer, button, enter, openTab, shown } from './support/app';
 import { groundAt, plotSheet } from './support/map';
 import { RemoteCemetery } from './support/person';
 import { addVolunteer, card, openMore, recordBurial, writePlotNotes } from './support/team';
@@ -42,6 +42,10 @@ test('a volunteer’s rejected burials are kept for them and for the keeper', as
 
   const keeper = await newPhone();
   await enter(keeper, cemetery);
+  await openTab(keeper, 'Reports');
+  await button(keeper, /^Export/).click();
+  await expect(shown(keeper, /^Exports leave out 3 turned-down changes/)).toBeVisible();
+  await button(keeper, 'Back').click();
   await button(keeper, 'Needs attention: 3 items').click();
   await expect(card(keeper, /Tom Reed/)).toContainText('Vera Test');
   await button(card(keeper, /Tom Reed/), 'Retry').click();

@@ -90,6 +90,7 @@ test('everything is exported, and the JSON loads into another account’s cemete
   await expect(second.getByRole('dialog')).toContainText('cut short');
   await answer(second, 'OK');
   await load(json.bytes);
+  await expect(shown(second, /^Loading the file/)).toBeVisible();
   await answer(second, 'Load');
   await expect(second.getByRole('heading', { name: 'Maple Hill' })).toBeVisible();
   await expect

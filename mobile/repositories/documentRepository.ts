@@ -35,11 +35,11 @@ export const DocumentRepository = {
     return { names: outbox.names, missingPhotos };
   },
 
-  /** Null if the user backs out. A file that can't be loaded throws, with the cause. */
-  async pickRecordsFile(): Promise<RecordsFile | null> {
+  /** Gives the file's reader, which throws the cause if it can't be loaded. Null if the user backs out. */
+  async pickRecordsFile(): Promise<(() => Promise<RecordsFile>) | null> {
     const file = await pickFile();
     if (!file) return null;
     checkFileSize(file.size ?? 0);
-    return readRecordsFile(await file.read());
+    return async () => readRecordsFile(await file.read());
   },
 };

@@ -1,17 +1,19 @@
 import { loadRefusal } from '@cemetery/core/export/jsonLoad';
 import { burialsWithPhotos } from '@cemetery/core/export/photosZip';
-import { formatCount } from '@cemetery/core/text/phrases';
+import { countOf, formatCount } from '@cemetery/core/text/phrases';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuCard } from '@/components/ui/MenuCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useGuard } from '@/hooks/useAccess';
-import { useExporter, useLoadRecords } from '@/hooks/useExports';
+import { useRejections } from '@/hooks/useAttention';
+import { useExporter } from '@/hooks/useExports';
 import { useLedger } from '@/hooks/useLedger';
+import { useLoadRecords } from '@/hooks/useLoadRecords';
 import { tell } from '@/lib/dialogs';
 
 export function ExportScreen(): ReactElement {
@@ -20,19 +22,32 @@ export function ExportScreen(): ReactElement {
   const { fraction, start, stop } = useExporter();
   const load = useLoadRecords();
   const photos = burialsWithPhotos(ledger).length;
+  const { here = [], elsewhere } = useRejections();
+  const turnedDown = here.length + elsewhere.length;
 
-  if (fraction !== null) {
+  const exporting = fraction !== null;
+  const progress = fraction ?? load.fraction;
+  if (progress !== null) {
     return (
       <Screen title="Export" back={false}>
         <Card>
-          <ProgressBar label="Making the file" fraction={fraction} />
-          <Button label="Stop" kind="secondary" onPress={stop} />
+          <ProgressBar
+            label={exporting ? 'Making the file' : 'Loading the file. Keep the app open.'}
+            fraction={progress}
+          />
+          {exporting && <Button label="Stop" kind="secondary" onPress={stop} />}
         </Card>
       </Screen>
     );
   }
   return (
     <Screen title="Export">
+      {turnedDown > 0 && (
+        <Callout>
+          Exports leave out {countOf(turnedDown, 'turned-down change')}. See More → Needs attention
+          first.
+        </Callout>
+      )}
       <MenuCard
         icon="list-outline"
         title="Burials (CSV)"
@@ -62,9 +77,8 @@ export function ExportScreen(): ReactElement {
         icon="push-outline"
         title="Load a full copy"
         text="Fill an empty cemetery from a JSON file"
-        onPress={() => guard(loadRefusal(ledger)) && load.mutate()}
+        onPress={() => guard(loadRefusal(ledger)) && load.start()}
       />
-      {load.isPending && <EmptyState title="Loading" />}
     </Screen>
   );
 }
