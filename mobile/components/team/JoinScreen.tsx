@@ -61,6 +61,7 @@ export function JoinScreen({ link }: { link: InvitationLink }): ReactElement {
         intro={
           <>
             {offer}
+            <Text className="text-center">If you are new here, choose Create an account.</Text>
             <OtherServerWarning serverAddress={link.serverAddress} />
           </>
         }

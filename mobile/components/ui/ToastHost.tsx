@@ -14,6 +14,11 @@ const SHOWN_WITH_ACTION_MS = 15_000;
 /** The web knows `box-none` only from a style sheet. */
 const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
 
+/** A word joiner after each dash keeps "North–1–1" on one line. */
+function withLabelsUnbroken(message: string): string {
+  return message.replaceAll('–', '–\u2060');
+}
+
 function dismiss(): void {
   currentToast.set(null);
 }
@@ -39,7 +44,7 @@ export function ToastHost(): ReactElement {
       {toast && (
         <View className="w-full max-w-lg flex-row items-center rounded-2xl bg-bark pl-3">
           <Text variant="small" tone="card" className="flex-1" numberOfLines={2}>
-            {toast.message}
+            {withLabelsUnbroken(toast.message)}
           </Text>
           {toast.action && (
             <Touchable
