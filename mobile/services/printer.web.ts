@@ -1,4 +1,5 @@
 import type { PrintedDocument } from '@cemetery/core/reports/layout/document';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { Asset } from 'expo-asset';
 
 const FRAME_ID = 'printed-document';
@@ -8,8 +9,8 @@ const KEEP_MS = 5 * 60_000;
 const PRINT_ONLY = '<style>@media screen{body{display:none}}</style></head>';
 
 export async function fontInBase64(module: number): Promise<string> {
-  const bytes = new Uint8Array(await (await fetch(Asset.fromModule(module).uri)).arrayBuffer());
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  const response = await fetch(Asset.fromModule(module).uri);
+  return toBase64(new Uint8Array(await response.arrayBuffer()));
 }
 
 /** Opens the browser's print dialog, which also saves PDFs. expo-print would print the app itself. */
