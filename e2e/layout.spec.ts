@@ -1,8 +1,8 @@
 import { generateCemetery, SAMPLE_SHAPE } from '@cemetery/core/sample/generate';
-import { button, enter, field, shown } from './support/app';
+import { button, enter, field, openTab, shown } from './support/app';
 import { heading } from './support/burial';
 import { plotSheet, showSection, tapPlot } from './support/map';
-import { recordBurial, syncNow } from './support/team';
+import { openMore, recordBurial, syncNow } from './support/team';
 import { expect, test } from './support/test';
 
 const SCREENS = [
@@ -111,4 +111,34 @@ test('the Tab key stays out of the map while the burial form covers it @desktop'
   }
   await button(page, 'Back').click();
   await expect(add).toHaveAttribute('tabindex', '0');
+});
+
+test('a long list keeps its place, and draws no more lines, under another screen', async ({
+  page,
+  cemetery,
+}) => {
+  await cemetery.load(
+    generateCemetery(3, { sections: 1, rows: 30, cols: 40, burials: 600, deeds: 300 }),
+  );
+  await enter(page, cemetery);
+  await openTab(page, 'Search');
+  await openTab(page, 'Owners');
+  const deeds = shown(page, /^Deed \d+/);
+  const atTheTop = await deeds.first().innerText();
+  await deeds.first().hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(page.getByText(atTheTop)).not.toBeInViewport();
+  const inTheMiddle = () => page.evaluate(() => document.elementFromPoint(20, 400).textContent);
+  const elements = () => page.locator('div').count();
+  const before = { line: await inTheMiddle(), elements: await elements() };
+
+  await button(page, 'New deed').click();
+  await field(page, 'Owner’s name').click();
+  expect(await elements()).toBeLessThan(2 * before.elements);
+  await button(page, 'Back').click();
+  await expect.poll(inTheMiddle).toBe(before.line);
+
+  await openMore(page, 'Your cemeteries');
+  await button(page, 'Create a cemetery').hover();
+  expect(await elements()).toBeLessThan(2 * before.elements);
 });

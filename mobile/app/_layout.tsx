@@ -4,10 +4,10 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { STACK_PROPS } from '@/components/shell/navigators';
 import { StartUpGate } from '@/components/shell/StartUpGate';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { STACK_OPTIONS } from '@/constants/navigation';
 import { queryClient } from '@/lib/queryClient';
 import '../global.css';
 
@@ -21,7 +21,7 @@ export default function RootLayout(): ReactElement {
       <QueryClientProvider client={queryClient}>
         <StatusBar style="dark" />
         <StartUpGate>
-          <Stack screenOptions={STACK_OPTIONS} />
+          <Stack {...STACK_PROPS} />
         </StartUpGate>
         <ToastHost />
         <DialogHost />

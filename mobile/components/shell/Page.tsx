@@ -1,4 +1,3 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -53,18 +52,11 @@ export function Page({
   children,
 }: PageProps): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  // On the web, a tab that is out of sight would still take the keyboard's focus. Hidden this
-  // way, it keeps its layout for when it comes back.
-  const { key } = useRoute();
-  const hidden = useNavigationState(({ routes, index }) => routes[index]?.key !== key);
   useEffect(() => {
     if (!tab) clearOldToast();
   }, [tab]);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      className={`flex-1 bg-page ${hidden ? 'web:[content-visibility:hidden]' : ''}`}
-    >
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
       <View className="bg-bar" style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
         <View className={`min-h-14 flex-row items-center gap-1 pr-2 ${back ? 'pl-1' : 'pl-4'}`}>
           {back && <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
